@@ -1,0 +1,29 @@
+import { api, Refusal } from "@twonoons/common";
+import compression from "compression";
+import cors from "cors";
+import express from "express";
+import { routes } from "./areas.js";
+import { answerError } from "./http/errors.js";
+import { serveEndpoint } from "./http/serveEndpoint.js";
+import { webApp } from "./http/webApp.js";
+
+export function createApp(services, webRoot) {
+  const { settings, log } = services;
+  const app = express();
+  app.disable("etag").disable("x-powered-by").set("trust proxy", settings.TRUST_PROXY);
+
+  if (settings.WEB_URL !== settings.PUBLIC_URL) {
+    const exposedHeaders = ["X-Server-Time"];
+    app.use(cors({ origin: settings.WEB_URL, credentials: true, exposedHeaders, maxAge: 600 }));
+  }
+  app.use(compression());
+  for (const [name, endpoint] of Object.entries(api)) {
+    const method = endpoint.method.toLowerCase();
+    app[method](endpoint.path, serveEndpoint(services, endpoint, routes[name]));
+  }
+  if (webRoot) app.use(webApp(webRoot));
+
+  app.use((_request, _response, next) => next(new Refusal("not_found")));
+  app.use(answerError(log));
+  return app;
+}
