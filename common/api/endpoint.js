@@ -19,3 +19,16 @@ export function endpoint(route, summary, { input = {}, access = "member", ...res
     ...rest,
   };
 }
+
+/** The path, and for a route without a body the query, that carry an input. */
+export function urlOf(route, input) {
+  const rest = { ...input };
+  const path = route.path.replace(/:(\w+)/g, (_match, name) => {
+    delete rest[name];
+    return encodeURIComponent(input[name]);
+  });
+  const query = Object.entries(route.hasBody ? {} : rest)
+    .filter(([, value]) => value != null)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+  return query.length > 0 ? `${path}?${query.join("&")}` : path;
+}

@@ -11,6 +11,7 @@ import { reviews } from "./reviews.js";
 import { safety } from "./safety.js";
 import { service } from "./service.js";
 
+export { urlOf } from "./endpoint.js";
 export { clientEvents, serverEvents } from "./events.js";
 
 /** Every route of the server, by name. */
