@@ -1,0 +1,1 @@
+export { deviceMedia as devMedia } from "../../src/services/media";

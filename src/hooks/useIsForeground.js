@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+
+function subscribeToAppState(onChange) {
+  const subscription = AppState.addEventListener("change", onChange);
+  return () => subscription.remove();
+}
+
+/** The iOS "inactive" state, such as during a permission prompt, counts as foreground. */
+export function useIsForeground() {
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== "background");
+}
