@@ -4,7 +4,7 @@ import { createAvatar } from "@dicebear/core";
 import sharp from "sharp";
 
 const SKINS = ["ffdbb4", "edb98a", "d08b5b", "ae5d29", "8a5a3c"];
-const FACES = ["smile", "smileBig", "cute", "calm", "smileTeethGap"];
+const FACES = ["smile", "cute", "calm"];
 const SKIES = [
   ["#f7b267", "#e5625e"],
   ["#7fd6c2", "#3f7fbf"],

@@ -53,7 +53,8 @@ const performHandshake = (socket, accessToken) =>
     socket
       .off("connect_error")
       .once("connect_error", ({ data }) => reject(new Refusal(data?.code ?? "offline")));
-    socket.io.once("close", () => reject(new Refusal("offline")));
+    // A rejected handshake emits "close" just before "connect_error", whose error must win.
+    socket.io.once("close", () => setTimeout(() => reject(new Refusal("offline"))));
     socket.auth = { token: accessToken };
     socket.connect();
   });

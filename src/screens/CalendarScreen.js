@@ -18,7 +18,6 @@ import Notice from "../components/ui/Notice";
 import QueryView from "../components/ui/QueryView";
 import Screen from "../components/ui/Screen";
 import ScrollContent from "../components/ui/ScrollContent";
-import Skeleton from "../components/ui/Skeleton";
 import StackHeader from "../components/ui/StackHeader";
 import Toolbar from "../components/ui/Toolbar";
 import { useCurrentUser } from "../context/CurrentUserContext";
@@ -106,9 +105,7 @@ export default function CalendarScreen() {
             text={t("calendar.otherZone", { city: getTimeZoneCity(currentUser.time_zone) })}
           />
         )}
-        <QueryView query={query} skeleton={<Skeleton fill />}>
-          {renderWeek}
-        </QueryView>
+        <QueryView query={query}>{renderWeek}</QueryView>
       </ScrollContent>
     </Screen>
   );

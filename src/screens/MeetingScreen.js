@@ -17,7 +17,7 @@ import { size } from "../theme/sizes";
 
 export default function MeetingScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatFirstName } = useFormatters();
+  const { formatShortName } = useFormatters();
   const query = useApiQuery("meeting", { id: route.params.id });
   useRefetchAtMeetingEnd(query.data);
 
@@ -32,7 +32,7 @@ export default function MeetingScreen({ navigation, route }) {
         {Boolean(meeting.partner.id) && (
           <ListRow
             icon={MessageCircleIcon}
-            title={t("messages.writeTo", { name: formatFirstName(meeting.partner) })}
+            title={t("messages.writeTo", { name: formatShortName(meeting.partner) })}
             onPress={() => navigation.navigate("Thread", { id: meeting.partner.id })}
           />
         )}

@@ -7,6 +7,7 @@ const SHARED_COLORS = {
   transparent: "transparent",
   // Background and border of controls drawn over a photo or video.
   overlay: "rgba(12, 12, 18, 0.72)",
+  lightOverlay: "rgba(12, 12, 18, 0.28)",
   overlayLine: "rgba(255, 255, 255, 0.24)",
 };
 
@@ -60,7 +61,6 @@ export const PALETTES = {
 export const GRADIENTS = {
   meeting: ["#0f766e", "#4f46e5"],
   milestone: ["#c2410c", "#be185d"],
-  scrim: ["rgba(12, 12, 18, 0)", "rgba(12, 12, 18, 0.75)"],
 };
 
 export const FLOATING_SHADOW = { boxShadow: "0 8px 24px rgba(0, 0, 0, 0.28)" };

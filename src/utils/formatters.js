@@ -13,10 +13,12 @@ import { format } from "date-fns/format";
 import { enUS } from "date-fns/locale/en-US";
 import { es } from "date-fns/locale/es";
 import { countDaysBetween, parseLocalDateTime, toLocalDate } from "./dates";
+import { truncateText } from "./text";
 
 const DATE_LOCALES = { en: enUS, es };
 // A Sunday in a week without a DST transition in any time zone.
 const REFERENCE_SUNDAY = "2023-01-08";
+const MAX_SHORT_NAME_LENGTH = 12;
 const RELATIVE_DAY_KEYS = new Map([
   [-1, "dates.yesterday"],
   [0, "dates.today"],
@@ -65,14 +67,17 @@ export function createFormatters({ t, language, uses24Hours, getNow }) {
 
   const formatTimeAtOffset = (instant, utcOffset) =>
     formatWallTime(wallClockAt(instant, utcOffset).time);
-  const formatFirstName = (person) => person.display_name?.split(" ")[0] ?? nameOf(t, person);
+  const formatShortName = (person) =>
+    person.display_name
+      ? truncateText(person.display_name, MAX_SHORT_NAME_LENGTH)
+      : nameOf(t, person);
 
   /** Returns "10:00 for Lucía", or null if `utcOffset` is null. */
   function formatPartnerTime(instant, utcOffset, partner) {
     if (utcOffset === null) return null;
     return t("dates.partnerTime", {
       time: formatTimeAtOffset(instant, utcOffset),
-      name: formatFirstName(partner),
+      name: formatShortName(partner),
     });
   }
 
@@ -88,7 +93,7 @@ export function createFormatters({ t, language, uses24Hours, getNow }) {
     formatTimeDifference,
     formatDate,
     formatDuration,
-    formatFirstName,
+    formatShortName,
     formatPartnerTime,
     formatRelativeDate,
     formatTime,

@@ -5,7 +5,6 @@ import { join } from "node:path";
 import { addMember, skillIdsByName } from "@twonoons/dev/sample/members.js";
 import { databaseNamed, dropDatabase } from "@twonoons/dev/server/database.js";
 import { startDevServer } from "@twonoons/dev/server/devServer.js";
-import { freePort } from "@twonoons/dev/server/environment.js";
 import { startIdentityProvider } from "@twonoons/dev/server/identityProvider.js";
 import { startMailCatcher } from "@twonoons/dev/server/mailCatcher.js";
 import { startSession } from "@twonoons/server/auth/sessions.js";
@@ -15,6 +14,7 @@ import { createLog } from "@twonoons/server/log.js";
 import sharp from "sharp";
 import { createClient } from "./client.js";
 import { createTestClock } from "./clock.js";
+import { findUnusedPort } from "./ports.js";
 import { eventually } from "./eventually.js";
 
 /** A Wednesday. */
@@ -32,7 +32,7 @@ export async function startWorld({ at = START, ticking, env: extraEnv, ...parts 
   const clock = createTestClock(at, { ticking });
   const identity = await startIdentityProvider();
   let catcher = await startMailCatcher((mail) => inbox.push(mail));
-  const port = await freePort();
+  const port = await findUnusedPort();
   const env = {
     DATABASE_URL: databaseNamed(`twonoons_test_${randomBytes(6).toString("hex")}`),
     APP_SECRET: randomBytes(32).toString("hex"),

@@ -18,7 +18,7 @@ export default function WeekGrid({ days, selectedDate, onSelectDate }) {
   const { formatHour } = useFormatters();
   const { firstHour, lastHour } = getVisibleHours(days);
   const hourCount = lastHour - firstHour;
-  const hourHeight = Math.max(MIN_HOUR_HEIGHT, size.cover / hourCount);
+  const hourHeight = Math.max(MIN_HOUR_HEIGHT, size.panel / hourCount);
   const height = hourCount * hourHeight;
   const labelStep = hourCount > MAX_LABEL_COUNT ? 2 : 1;
   const labelledHours = Array.from(

@@ -1,10 +1,13 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useFormatters } from "../../hooks/useFormatters";
 import { getDeviceCalendar } from "../../services/deviceCalendar";
+import { size } from "../../theme/sizes";
 import { toggleItem } from "../../utils/arrays";
-import Chip from "../ui/Chip";
-import ChipList from "../ui/ChipList";
+import { capitalizeText } from "../../utils/text";
 import FieldFrame from "../ui/FieldFrame";
+import Row from "../ui/Row";
+import SelectableTile from "../ui/SelectableTile";
 
 /** Selects `value`, an array of weekdays (0 is Sunday), listed in the device's week order. */
 export default function WeekdayField({ value, onChange }) {
@@ -14,18 +17,23 @@ export default function WeekdayField({ value, onChange }) {
   const weekdays = Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
   return (
     <FieldFrame label={t("calendar.days")}>
-      <ChipList>
+      <Row gap="xs" wrap>
         {weekdays.map((weekday) => (
-          <Chip
+          <SelectableTile
             key={weekday}
             role="checkbox"
-            label={formatWeekday(weekday, "EEE")}
-            accessibleName={formatWeekday(weekday)}
+            title={capitalizeText(formatWeekday(weekday, "EEEEEE"))}
+            label={formatWeekday(weekday)}
             selected={value.includes(weekday)}
             onPress={() => onChange(toggleItem(value, weekday))}
+            style={styles.tile}
           />
         ))}
-      </ChipList>
+      </Row>
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, minWidth: size.touch, maxWidth: size.action, minHeight: size.touch },
+});

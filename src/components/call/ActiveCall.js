@@ -28,7 +28,7 @@ export default function ActiveCall({ meeting, localMedia, onEnded }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { formatFirstName } = useFormatters();
+  const { formatShortName } = useFormatters();
   const { isNarrow } = useBreakpoints();
   const callState = useCall({
     meeting,
@@ -65,7 +65,7 @@ export default function ActiveCall({ meeting, localMedia, onEnded }) {
           {!callState.partnerStatus.microphone && (
             <OverlayLabel
               icon={MicOffIcon}
-              text={t("call.partnerMuted", { name: formatFirstName(meeting.partner) })}
+              text={t("call.partnerMuted", { name: formatShortName(meeting.partner) })}
             />
           )}
           {callState.hasPoorQuality && <OverlayLabel icon={SignalLowIcon} text={t("call.weak")} />}

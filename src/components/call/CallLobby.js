@@ -15,9 +15,9 @@ import MediaPreview from "./MediaPreview";
 
 export default function CallLobby({ meeting, localMedia, joinError, onJoin }) {
   const { t } = useTranslation();
-  const { formatFirstName, formatMeetingTitle, formatPartnerTime, formatTimeRange } =
+  const { formatShortName, formatMeetingTitle, formatPartnerTime, formatTimeRange } =
     useFormatters();
-  const name = formatFirstName(meeting.partner);
+  const name = formatShortName(meeting.partner);
   const isAudioOnly = localMedia.hasMicrophone && !localMedia.hasCamera;
 
   const footer = (

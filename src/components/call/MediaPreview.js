@@ -39,6 +39,6 @@ export default function MediaPreview({ localMedia }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { flexGrow: 1, minHeight: size.cover, borderRadius: radius.sheet },
+  preview: { flexGrow: 1, minHeight: size.panel, borderRadius: radius.sheet },
   controls: { position: "absolute", bottom: space.lg },
 });

@@ -16,8 +16,8 @@ export default function PartnerView({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatFirstName } = useFormatters();
-  const name = formatFirstName(partner);
+  const { formatShortName } = useFormatters();
+  const name = formatShortName(partner);
 
   function getStatusText() {
     if (phase !== "live") return t(`call.phases.${phase}`, { name });

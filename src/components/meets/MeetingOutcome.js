@@ -11,8 +11,8 @@ import Text from "../ui/Text";
 /** The stars exchanged for a past `meeting`, or the reason why it has no review. */
 export default function MeetingOutcome({ meeting, now, canReview }) {
   const { t } = useTranslation();
-  const { formatError, formatFirstName } = useFormatters();
-  const name = formatFirstName(meeting.partner);
+  const { formatError, formatShortName } = useFormatters();
+  const name = formatShortName(meeting.partner);
 
   function getStatusText() {
     if (meeting.status === "cancelled")

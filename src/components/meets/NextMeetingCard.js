@@ -24,7 +24,7 @@ export default function NextMeetingCard({ meeting }) {
   const { t } = useTranslation();
   const {
     formatDuration,
-    formatFirstName,
+    formatShortName,
     formatName,
     formatPartnerTime,
     formatRelativeDate,
@@ -38,7 +38,7 @@ export default function NextMeetingCard({ meeting }) {
 
   function getStatusText() {
     if (meeting.partner_in_room)
-      return t("meets.partnerWaiting", { name: formatFirstName(partner) });
+      return t("meets.partnerWaiting", { name: formatShortName(partner) });
     if (now >= msOf(start_at)) return t("meets.now");
     return t("meets.startsIn", { duration: formatDuration(msOf(start_at) - now) });
   }

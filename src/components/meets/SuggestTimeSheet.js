@@ -13,7 +13,7 @@ import Text from "../ui/Text";
 export default function SuggestTimeSheet({ meeting }) {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
-  const { formatDateTime, formatFirstName, formatMeetingTitle } = useFormatters();
+  const { formatDateTime, formatShortName, formatMeetingTitle } = useFormatters();
   const [value, setValue] = useState({
     date: shiftDate(toLocalDate(meeting.start_at), 1),
     time: toLocalTime(meeting.start_at),
@@ -32,7 +32,7 @@ export default function SuggestTimeSheet({ meeting }) {
       <Text color="muted">
         {t("meets.suggestBody", {
           time: capitalizeText(formatDateTime(meeting.start_at)),
-          name: formatFirstName(meeting.partner),
+          name: formatShortName(meeting.partner),
         })}
       </Text>
       <ProposedTimeFields partner={meeting.partner} value={value} onChange={setValue} />

@@ -10,7 +10,7 @@ import Row from "../ui/Row";
 /** The open suggestion to move `meeting`, if any. */
 export default function TimeSuggestion({ meeting }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatFirstName } = useFormatters();
+  const { formatDateTime, formatShortName } = useFormatters();
   const { id, suggestion, partner } = meeting;
   const acceptTime = useApiMutation("acceptTime", {
     onSuccess: () => showToast({ title: t("meets.moved") }),
@@ -19,7 +19,7 @@ export default function TimeSuggestion({ meeting }) {
   if (!suggestion) return null;
 
   const { start_at, mine: isOwnSuggestion } = suggestion;
-  const values = { name: formatFirstName(partner), time: formatDateTime(start_at) };
+  const values = { name: formatShortName(partner), time: formatDateTime(start_at) };
   return (
     <Notice
       icon={CalendarClockIcon}

@@ -14,7 +14,7 @@ import { useInputStyles } from "../ui/inputStyles";
 import Row from "../ui/Row";
 import TextField from "../ui/TextField";
 
-export default function Composer({ partnerId, allowsImages, onSent }) {
+export default function Composer({ partnerId, allowsImages }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [text, setText] = useDraft(`message:${partnerId}`, "");
@@ -32,12 +32,10 @@ export default function Composer({ partnerId, allowsImages, onSent }) {
     if (!canSend) return;
     queueMessage(partnerId, { body: text.trim() });
     setText(undefined);
-    onSent();
   }
 
   async function sendPhotos(assets) {
     for (const asset of assets) queueMessage(partnerId, { photo: await resizePhoto(asset) });
-    onSent();
   }
 
   /** In a browser, Enter sends and Shift+Enter adds a line. On a phone, Enter adds a line. */

@@ -1,4 +1,3 @@
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useApiQuery } from "../../hooks/useApiQuery";
@@ -7,8 +6,11 @@ import { useThread } from "../../hooks/useThread";
 import { useIsPartnerTyping } from "../../hooks/useTyping";
 import { space } from "../../theme/sizes";
 import Column from "../ui/Column";
-import { CircleOffIcon } from "../ui/icons";
+import EmptyState from "../ui/EmptyState";
+import { CircleOffIcon, MessageCircleIcon } from "../ui/icons";
 import Notice from "../ui/Notice";
+import QueryView from "../ui/QueryView";
+import ScrollContent from "../ui/ScrollContent";
 import Text from "../ui/Text";
 import Composer from "./Composer";
 import MessageList from "./MessageList";
@@ -16,8 +18,8 @@ import MessageList from "./MessageList";
 /** The message list and composer for `partnerId`, shared by the thread screen and the call. */
 export default function Thread({ partnerId, isVisible = true }) {
   const { t } = useTranslation();
-  const { formatFirstName } = useFormatters();
-  const listRef = useRef(null);
+  const { formatShortName } = useFormatters();
+
   const thread = useThread(partnerId, isVisible);
   const isPartnerTyping = useIsPartnerTyping(partnerId);
   const conversation = useApiQuery("conversation", { partner_id: partnerId }).data;
@@ -25,18 +27,28 @@ export default function Thread({ partnerId, isVisible = true }) {
 
   return (
     <Column grow>
-      <MessageList ref={listRef} thread={thread} canReply={canReply} />
+      {thread.rows.length > 0 ? (
+        <MessageList thread={thread} canReply={canReply} />
+      ) : (
+        <ScrollContent>
+          <QueryView query={thread.query}>
+            {() => (
+              <EmptyState
+                icon={MessageCircleIcon}
+                title={t("messages.emptyThread")}
+                body={t("messages.emptyThreadBody")}
+              />
+            )}
+          </QueryView>
+        </ScrollContent>
+      )}
       {isPartnerTyping && conversation && (
         <Text variant="small" color="muted" role="status" style={styles.typing}>
-          {t("messages.typing", { name: formatFirstName(conversation.partner) })}
+          {t("messages.typing", { name: formatShortName(conversation.partner) })}
         </Text>
       )}
       {canReply ? (
-        <Composer
-          partnerId={partnerId}
-          allowsImages={Boolean(conversation?.images_allowed)}
-          onSent={() => listRef.current?.scrollToEnd()}
-        />
+        <Composer partnerId={partnerId} allowsImages={Boolean(conversation?.images_allowed)} />
       ) : (
         <Column padding="lg">
           <Notice tone="neutral" icon={CircleOffIcon} text={t("errors.not_available")} />

@@ -13,7 +13,7 @@ export default function OffersStep({ onNext }) {
       submitLabel={offers.length === 0 ? t("onboarding.skip") : null}
       onSubmit={onNext}
     >
-      <SkillListEditor kind="offers" />
+      <SkillListEditor kind="offers" showsSuggestions />
     </OnboardingStep>
   );
 }

@@ -15,7 +15,7 @@ export default function WantsStep({ onNext }) {
       submitLabel={wants.length === 0 ? t("onboarding.skip") : null}
       onSubmit={onNext}
     >
-      <SkillListEditor kind="wants" />
+      <SkillListEditor kind="wants" showsSuggestions />
     </OnboardingStep>
   );
 }

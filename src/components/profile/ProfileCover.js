@@ -1,21 +1,24 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "../../context/ThemeContext";
-import { useBreakpoints } from "../../hooks/useBreakpoints";
 import { size } from "../../theme/sizes";
 import Avatar from "../ui/Avatar";
 import Column from "../ui/Column";
 import Photo from "../ui/Photo";
 import Touchable from "../ui/Touchable";
 
+// A portrait's face is usually above its center.
+const FACE_POSITION = { top: "35%", left: "50%" };
+const HEIGHT_RATIO = 0.38;
+
 /** The first photo of `profile`. Pressing it calls `onOpenPhoto(0)`. */
 export default function ProfileCover({ profile, onOpenPhoto }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isShort } = useBreakpoints();
-  const coverStyle = [styles.cover, { height: insets.top + (isShort ? size.picture : size.cover) }];
+  const { height } = useWindowDimensions();
+  const coverStyle = [styles.cover, { height: insets.top + height * HEIGHT_RATIO }];
 
   if (!profile.cover_key) {
     return (
@@ -30,7 +33,11 @@ export default function ProfileCover({ profile, onOpenPhoto }) {
       onPress={() => onOpenPhoto(0)}
       style={coverStyle}
     >
-      <Photo storageKey={profile.cover_key} style={StyleSheet.absoluteFill} />
+      <Photo
+        storageKey={profile.cover_key}
+        contentPosition={FACE_POSITION}
+        style={StyleSheet.absoluteFill}
+      />
     </Touchable>
   );
 }

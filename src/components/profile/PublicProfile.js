@@ -28,7 +28,7 @@ import SkillMatchNotice from "./SkillMatchNotice";
 import UpcomingSlots from "./UpcomingSlots";
 
 /** A profile as other members see it. */
-export default function PublicProfile({ profile }) {
+export default function PublicProfile({ profile, onScroll }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const currentUser = useCurrentUser();
@@ -37,7 +37,7 @@ export default function PublicProfile({ profile }) {
   const isOwnProfile = profile.id === currentUser.id;
 
   return (
-    <ScrollView>
+    <ScrollView onScroll={onScroll} scrollEventThrottle={50}>
       <ProfileCover profile={profile} onOpenPhoto={setPhotoIndex} />
       <OfflineBanner />
       <Column gap="lg" padding="lg">

@@ -5,16 +5,19 @@ import { matchSkills } from "../../utils/matching";
 import { ArrowLeftRightIcon, GraduationCapIcon } from "../ui/icons";
 import Notice from "../ui/Notice";
 
+const MAX_NAME_COUNT = 3;
+
 /** Says which skills the current user and `profile` can teach each other, if any. */
 export default function SkillMatchNotice({ profile }) {
   const { t } = useTranslation();
   const currentUser = useCurrentUser();
-  const { formatFirstName, formatSkill } = useFormatters();
+  const { formatShortName, formatSkill } = useFormatters();
   const { learnable, teachable, canSwap } = matchSkills(currentUser, profile);
+  const listNames = (skills) => skills.slice(0, MAX_NAME_COUNT).map(formatSkill).join(" / ");
   const values = {
-    name: formatFirstName(profile),
-    learn: learnable.map(formatSkill).join(", "),
-    teach: teachable.map(formatSkill).join(", "),
+    name: formatShortName(profile),
+    learn: listNames(learnable),
+    teach: listNames(teachable),
   };
 
   if (canSwap)

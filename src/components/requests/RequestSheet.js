@@ -23,7 +23,7 @@ import TopicFields from "./TopicFields";
 export default function RequestSheet({ hostId, initialSlot, previousMeeting }) {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
-  const { formatFirstName, formatTimeDifference } = useFormatters();
+  const { formatShortName, formatTimeDifference } = useFormatters();
   const hostQuery = useApiQuery("profile", { id: hostId });
   const slotsQuery = useApiQuery("freeSlots", { id: hostId }, { refetchOnMount: "always" });
   const host = hostQuery.data;
@@ -38,7 +38,7 @@ export default function RequestSheet({ hostId, initialSlot, previousMeeting }) {
     closeSheet(true);
     showToast({
       title: t("request.sent", { count: slotCount }),
-      body: t("request.sentBody", { name: formatFirstName(host) }),
+      body: t("request.sentBody", { name: formatShortName(host) }),
     });
   });
 
@@ -53,7 +53,7 @@ export default function RequestSheet({ hostId, initialSlot, previousMeeting }) {
       return (
         <EmptyState
           icon={GraduationCapIcon}
-          title={t("request.noTopics", { name: formatFirstName(host) })}
+          title={t("request.noTopics", { name: formatShortName(host) })}
         />
       );
     return (

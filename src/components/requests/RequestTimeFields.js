@@ -13,7 +13,7 @@ import SlotPicker from "./SlotPicker";
 /** The slot picker or the proposal fields of a useRequestForm `form`. */
 export default function RequestTimeFields({ form, host, freeSlots }) {
   const { t } = useTranslation();
-  const { formatFirstName } = useFormatters();
+  const { formatShortName } = useFormatters();
   const { values, updateValues, hasSlots, input } = form;
   const { proposal, selectedSlots } = values;
 
@@ -21,7 +21,7 @@ export default function RequestTimeFields({ form, host, freeSlots }) {
     return (
       <Section title={t("request.propose")} gap="md">
         {!hasSlots && (
-          <Text color="muted">{t("request.noSlots", { name: formatFirstName(host) })}</Text>
+          <Text color="muted">{t("request.noSlots", { name: formatShortName(host) })}</Text>
         )}
         <ProposedTimeFields
           partner={host}

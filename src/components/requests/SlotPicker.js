@@ -14,7 +14,8 @@ import Chip from "../ui/Chip";
 import ChipList from "../ui/ChipList";
 import { XIcon } from "../ui/icons";
 import Section from "../ui/Section";
-import SelectableTile from "./SelectableTile";
+import SelectableTile from "../ui/SelectableTile";
+import DayStrip from "./DayStrip";
 
 /** A strip of days and the free `slots` of the chosen day, shown in both users' time zones. */
 export default function SlotPicker({ host, slots, selectedSlots, onToggle }) {
@@ -40,23 +41,6 @@ export default function SlotPicker({ host, slots, selectedSlots, onToggle }) {
       activeDay.slots.length > 0 &&
       t("dates.minutes", { minutes: minutesOf(activeDay.slots[0]) }),
   );
-
-  function renderDay({ date, slots: daySlots, freeCount }) {
-    const freeLabel = t("request.freeCount", { count: freeCount });
-    return (
-      <SelectableTile
-        key={date}
-        role="radio"
-        label={`${formatDate(date, "long")}, ${freeLabel}`}
-        overline={formatDate(date, "weekday")}
-        title={formatDate(date, "day")}
-        caption={daySlots.length > 0 ? freeLabel : "–"}
-        selected={date === activeDay.date}
-        disabled={daySlots.length === 0}
-        onPress={() => setChosenDate(date)}
-      />
-    );
-  }
 
   function renderSlot(slot) {
     const isSelected = includesSlot(selectedSlots, slot);
@@ -85,9 +69,7 @@ export default function SlotPicker({ host, slots, selectedSlots, onToggle }) {
 
   return (
     <Section title={title}>
-      <ChipList scrollable role="radiogroup" aria-label={t("request.date")}>
-        {days.map(renderDay)}
-      </ChipList>
+      <DayStrip days={days} selectedDate={activeDay.date} onSelect={setChosenDate} />
       <View style={styles.grid}>{activeDay.slots.map(renderSlot)}</View>
       {otherSelections.length > 0 && (
         <ChipList>

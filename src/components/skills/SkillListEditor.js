@@ -16,9 +16,10 @@ import { SKILL_KIND_TONES } from "./skillAppearance";
 import SkillDetailsSheet from "./SkillDetailsSheet";
 import SkillPickerSheet from "./SkillPickerSheet";
 import SkillRow from "./SkillRow";
+import SkillSuggestions from "./SkillSuggestions";
 
 /** Edits the user's skill list `kind` ("offers" or "wants"). Every change is saved immediately. */
-export default function SkillListEditor({ kind }) {
+export default function SkillListEditor({ kind, showsSuggestions }) {
   const { t } = useTranslation();
   const { formatSkill } = useFormatters();
   const skills = useCurrentUser().skills[kind];
@@ -79,6 +80,9 @@ export default function SkillListEditor({ kind }) {
         />
       ) : (
         <Notice text={t("skills.limit", { limit: LIMITS.skills })} />
+      )}
+      {showsSuggestions && skills.length < LIMITS.skills && (
+        <SkillSuggestions onSelect={editSkill} />
       )}
     </Column>
   );

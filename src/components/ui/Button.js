@@ -18,7 +18,7 @@ const VARIANTS = {
   overlay: { background: "overlay", foreground: "white" },
 };
 const DISABLED_COLORS = { background: "inset", foreground: "muted" };
-const DISABLED_WHITE_COLORS = { background: "overlayLine", foreground: "white" };
+const DISABLED_WHITE_COLORS = { background: "lightOverlay", foreground: "white" };
 
 function getButtonColors(variant, disabled) {
   if (!disabled) return VARIANTS[variant];

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { space } from "../../theme/sizes";
 
 /** Lays out chips in wrapping rows, or in one horizontal scroll view if `scrollable`. */
-export default function ChipList({ scrollable, children, ...props }) {
+export default function ChipList({ scrollable, scrollRef, children, ...props }) {
   if (!scrollable)
     return (
       <View style={styles.wrapping} {...props}>
@@ -12,6 +12,7 @@ export default function ChipList({ scrollable, children, ...props }) {
   return (
     <View {...props}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

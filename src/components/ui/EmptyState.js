@@ -24,5 +24,5 @@ export default function EmptyState({ icon, tone, title, body, children }) {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  body: { maxWidth: size.cover + space.xxl, marginBottom: space.xs },
+  body: { maxWidth: size.panel + space.xxl, marginBottom: space.xs },
 });

@@ -6,7 +6,7 @@ export default function FieldFrame({ label, hint, error, grow, children }) {
   return (
     <Column gap="xs" grow={grow}>
       {Boolean(label) && (
-        <Text variant="small" color="muted" bold>
+        <Text variant="label" color="muted">
           {label}
         </Text>
       )}

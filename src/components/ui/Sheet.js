@@ -63,6 +63,7 @@ export default function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={Boolean(nextSheet)}
       style={styles.modal}
     >
       <KeyboardAvoidingView

@@ -1,10 +1,10 @@
 import { createThemedStyles } from "../../context/ThemeContext";
 import { playHaptic } from "../../services/haptics";
 import { opacity, radius, size, space } from "../../theme/sizes";
-import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
+import Text from "./Text";
+import Touchable from "./Touchable";
 
-/** A tile with a bold `title` between an optional `overline` and a `caption`. */
+/** A tile with a bold `title` between an optional `overline` and `caption`. */
 export default function SelectableTile({
   overline,
   title,
@@ -40,9 +40,11 @@ export default function SelectableTile({
       <Text variant={overline ? "lead" : "body"} color={color} bold>
         {title}
       </Text>
-      <Text variant="caption" color={color} center numberOfLines={2}>
-        {caption}
-      </Text>
+      {Boolean(caption) && (
+        <Text variant="caption" color={color} center numberOfLines={2}>
+          {caption}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -1,0 +1,38 @@
+import AxeBuilder from "@axe-core/playwright";
+import { expect } from "@playwright/test";
+import { openScene } from "../screens/openScene.js";
+import { createSampleUsers } from "../screens/sampleUsers.js";
+import { ACCESSIBILITY_SCENES } from "../screens/scenes.js";
+import { test } from "./fixtures.js";
+
+const FAILING_IMPACTS = ["serious", "critical"];
+
+async function findViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+test.use({ worldOptions: { ticking: false } });
+
+test("accessibility", async ({ world, browsers }) => {
+  test.setTimeout(900_000);
+  const samples = await createSampleUsers(world);
+  const violations = [];
+
+  for (const [name, scene] of Object.entries(ACCESSIBILITY_SCENES)) {
+    const page = await openScene({ browser: browsers.red, world, samples }, scene);
+    for (const colorScheme of ["light", "dark"]) {
+      await page.emulateMedia({ colorScheme });
+      for (const violation of await findViolations(page))
+        violations.push(`${name}, ${colorScheme}: ${violation}`);
+    }
+    await page.context().close();
+  }
+
+  expect(violations).toEqual([]);
+});

@@ -1,0 +1,5 @@
+import { exportBundle } from "@twonoons/dev/server/expo.js";
+
+export default async function buildWebApp() {
+  await exportBundle(".", "web");
+}
