@@ -1,19 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { api } from "@twonoons/common";
 import { CACHE_MAX_AGE, queryClient } from "./queryClient";
 
 // AsyncStorage on Android cannot read a value over 2 MB, so the persisted cache is bounded.
 const MAX_QUERY_COUNT = 60;
 const MAX_PAGE_COUNT = 3;
 const MAX_MESSAGE_COUNT = 60;
-const EXCLUDED_QUERIES = [
-  "search",
-  "skills",
-  "freeSlots",
-  "clockOf",
-  "imageHeaders",
-  "pushPermission",
-];
+const EXCLUDED_QUERIES = ["search", "skills", "freeSlots", "clockOf"];
 const PRIORITY_QUERIES = ["me", "feed", "meetings", "requests", "conversations"];
 
 function truncateData([endpointName], data) {
@@ -56,8 +50,8 @@ export const persistOptions = {
   buster: "1",
   dehydrateOptions: {
     // Includes queries whose last refetch failed: an offline start needs their data.
-    shouldDehydrateQuery: ({ queryKey, state }) =>
-      state.data !== undefined && !EXCLUDED_QUERIES.includes(queryKey[0]),
+    shouldDehydrateQuery: ({ queryKey: [name], state }) =>
+      state.data !== undefined && name in api && !EXCLUDED_QUERIES.includes(name),
   },
 };
 

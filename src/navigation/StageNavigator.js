@@ -7,6 +7,7 @@ import { refetchStaleQueries } from "../api/queryClient";
 import SheetHost from "../components/ui/SheetHost";
 import { useColors, useScheme } from "../context/ThemeContext";
 import { hideAllSheets } from "../store/sheets";
+import LazyScreen, { preloadLazyScreens } from "./LazyScreen";
 import { createLinking } from "./linking";
 import MemberEffects from "./MemberEffects";
 import { STAGE_ROUTES } from "./routes";
@@ -33,6 +34,11 @@ export default function StageNavigator({ stage }) {
     [isDark, colors],
   );
 
+  function handleReady() {
+    setIsReady(true);
+    preloadLazyScreens();
+  }
+
   function handleStateChange() {
     hideAllSheets();
     refetchStaleQueries();
@@ -43,12 +49,12 @@ export default function StageNavigator({ stage }) {
       linking={linking}
       theme={theme}
       documentTitle={{ formatter: () => t("common.appName") }}
-      onReady={() => setIsReady(true)}
+      onReady={handleReady}
       onStateChange={handleStateChange}
     >
       <StatusBar style={isDark ? "light" : "dark"} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {Object.entries(routes).map(([name, { component }]) => (
+        {Object.entries(routes).map(([name, { component = LazyScreen }]) => (
           <Stack.Screen key={name} name={name} component={component} getId={getRouteId} />
         ))}
       </Stack.Navigator>

@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 import { useBreakpoints } from "../hooks/useBreakpoints";
 import TabBar from "./TabBar";
 import { TAB_ROUTES } from "./tabRoutes";
 
 // Already the default on phones. On the web, it removes inactive tabs from the focus order.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 
 const Tabs = createBottomTabNavigator();
 

@@ -52,6 +52,8 @@ export async function createSampleUsers(world) {
   await mia.blockDates({ from: "2027-06-04", to: "2027-06-04" });
   await mia.addSingleSlot({ date: "2027-06-06", start_time: "20:00", slot_minutes: 45 });
 
+  await mia.block({ id: (await world.member("Rex", { offers: ["Chess"], wants: [] })).id });
+
   const { extreme, partner } = await createExtremeUsers(world);
   const newAccount = await insertAccount(world.ctx, { email: "new@example.com", language: "en" });
   const users = {

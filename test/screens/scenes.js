@@ -1,11 +1,11 @@
 /**
- * Every screen and sheet, for the screenshots and the accessibility test.
+ * Every screen and sheet, for the screenshots, the accessibility test and the native tests.
  *
  * `path` may contain `:name` placeholders for the ids of createSampleUsers. `user` names one of
  * its users, defaults to "mia", and is null for signed out. `clicks` lists the controls to press,
  * as a button's name or as `[role, name]`. `network` is "pending", "failing" or "offline".
  */
-const CONTENT_SCENES = {
+export const CONTENT_SCENES = {
   welcome: { user: null, path: "/welcome" },
   "welcome-invalid": { user: null, path: "/welcome", clicks: ["Sign in"] },
   "sign-up": { user: null, path: "/sign-up" },
@@ -23,7 +23,7 @@ const CONTENT_SCENES = {
     ["identity", "country", "about", "offers", "wants", "photos", "availability"].map(
       (name, stepIndex) => [
         `onboarding-${stepIndex + 1}-${name}`,
-        { user: "onboarding", path: "/", stepIndex },
+        { user: "onboarding", path: "/onboarding", stepIndex },
       ],
     ),
   ),
@@ -112,6 +112,7 @@ const CONTENT_SCENES = {
   favorites: { path: "/profile/favorites", clicks: [["checkbox", "Select"]] },
   settings: { path: "/settings" },
   "settings-notifications": { path: "/settings/notifications" },
+  "settings-blocked": { path: "/settings/blocked" },
   "settings-password": { path: "/settings", clicks: ["Change password"] },
   "settings-delete": { path: "/settings", clicks: ["Delete my account"] },
 };
@@ -159,11 +160,7 @@ const createVariants = (prefix, paths, options) =>
 
 export const ACCESSIBILITY_SCENES = {
   ...CONTENT_SCENES,
-  ...createVariants(
-    "empty",
-    { feed: "/", calendar: "/calendar", blocked: "/settings/blocked" },
-    { user: "empty" },
-  ),
+  ...createVariants("empty", { feed: "/", calendar: "/calendar" }, { user: "empty" }),
   ...createVariants("loading", { feed: "/" }, { network: "pending" }),
   ...createVariants("failing", { feed: "/" }, { network: "failing" }),
   ...createVariants("offline", { feed: "/" }, { network: "offline" }),

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { api, clientEvents } from "@twonoons/common";
 import { strFromU8, unzipSync } from "fflate";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { callsAimedAt, furnish } from "./everyRoute.js";
 import { worldForFile } from "./setup.js";
 
@@ -26,7 +26,7 @@ async function attempt(actor, name, input) {
 async function shutOut(actor, statement) {
   const socket = await actor.connect();
   await statement();
-  await eventually(() => socket.disconnected);
+  await waitUntil(() => socket.disconnected);
 }
 
 const ACTORS = {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { api, DAY, MINUTE } from "@twonoons/common";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { refused, worldForFile } from "./setup.js";
 
 const world = await worldForFile();
@@ -127,7 +127,7 @@ for (const [name, end] of Object.entries(ENDINGS)) {
     await tablet.savePushToken({ token: name, platform: "ios" });
 
     await end(ana);
-    await eventually(() => socket.disconnected);
+    await waitUntil(() => socket.disconnected);
     await refused(tablet.me(), "signed_out");
     await refused(tablet.refresh(tablet.tokens), "signed_out");
     assert.equal(await world.db.row`select from push_tokens where token = ${name}`, undefined);

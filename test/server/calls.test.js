@@ -3,7 +3,7 @@ import { createHmac } from "node:crypto";
 import { test } from "node:test";
 import { MINUTE } from "@twonoons/common";
 import { relayIce } from "@twonoons/server/calls/ice.js";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { book, join, newsOf } from "../support/stories.js";
 import { refused, worldForFile } from "./setup.js";
 
@@ -45,11 +45,11 @@ test("signals pass between the two seats, checked and limited in size", async ()
   await refused(send(second, { ...offer, sdp: "a".repeat(32_001) }), "invalid_input");
   await refused(send(second, { type: "other" }), "invalid_input");
   await send(second, { ...offer, smuggled: true });
-  const heard = await eventually(() => first.heard("call:signal")[0]);
+  const heard = await waitUntil(() => first.heard("call:signal")[0]);
   assert.deepEqual(heard, { from: second.seat, to: first.seat, signal: offer });
 
   second.close();
-  const left = await eventually(() => first.heard("call:left")[0]);
+  const left = await waitUntil(() => first.heard("call:left")[0]);
   assert.deepEqual(left, { seat: second.seat, for_good: false });
 });
 
@@ -57,7 +57,7 @@ test("a second device takes the seat, and the first cannot slip back into it", a
   const { gus, meeting } = await meetingNow();
   const phone = await join(gus, meeting);
   const tablet = await join(await world.deviceOf(gus), meeting);
-  await eventually(() => phone.heard("call:replaced")[0]);
+  await waitUntil(() => phone.heard("call:replaced")[0]);
   await refused(phone.ask("call:stay"), "not_in_call");
   await refused(join(gus, meeting, { seat: phone.seat, resume: true }), "seat_taken");
   assert.deepEqual(await tablet.ask("call:stay"), { partner_seat: null });
@@ -84,7 +84,7 @@ test("a block ends the call for good, and leaves the right to review", async () 
   const { gus, hana, meeting } = await meetingNow();
   const [socket] = [await join(gus, meeting), await join(hana, meeting)];
   await hana.block({ id: gus.id });
-  await eventually(() => socket.heard("call:closed")[0]);
+  await waitUntil(() => socket.heard("call:closed")[0]);
   await hana.unblock({ id: gus.id });
   await refused(join(gus, meeting), "call_over");
   await hana.writeReview({ id: meeting.id, stars: 1 });

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR, MINUTE } from "@twonoons/common";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { book, holdMeeting, join, newsOf, request, rule, slotStarts } from "../support/stories.js";
 import { refused, worldForFile } from "./setup.js";
 
@@ -17,7 +17,7 @@ test("cancelling frees the slot and tells the partner why", async () => {
   const socket = await hana.connect();
 
   await gus.cancelMeeting({ id, reason: "Flu" });
-  await eventually(() => socket.heard("meeting:update").some((news) => news.meeting_id === id));
+  await waitUntil(() => socket.heard("meeting:update").some((news) => news.meeting_id === id));
   const [past] = (await hana.meetings({ when: "past" })).items;
   assert.deepEqual([past.status, past.reason, past.cancelled_by_me], ["cancelled", "Flu", false]);
   assert.equal((await newsOf(hana, "meeting_cancelled")).length, 1);
@@ -34,7 +34,7 @@ test("cancelling works after an early join and closes the room, but not from the
   assert.equal(await statusOf(hana, early), "live");
 
   await hana.cancelMeeting({ id: early.id });
-  await eventually(() => socket.heard("call:closed").length === 1);
+  await waitUntil(() => socket.heard("call:closed").length === 1);
   world.clock.set(late.start_at);
   await refused(hana.cancelMeeting({ id: late.id }), "meeting_started");
 });

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { book, newsOf, say } from "../support/stories.js";
 import { plainPhoto } from "../support/world.js";
 import { refused, worldForFile } from "./setup.js";
@@ -14,13 +14,13 @@ test("a message arrives, counts as unread, and reading it shows on every device"
   const [phone, tablet] = [await ben.connect(), await (await world.deviceOf(ben)).connect()];
   const first = await say(ana, ben, "مرحبا");
   await say(ana, ben, "'); drop table messages; --");
-  assert.deepEqual((await eventually(() => phone.heard("message:new")[0])).message, first);
+  assert.deepEqual((await waitUntil(() => phone.heard("message:new")[0])).message, first);
   assert.equal((await ben.conversations()).items[0].unread_count, 2);
   assert.equal((await newsOf(ben, "message")).length, 1);
 
   await phone.ask("message:typing", { partner_id: ana.id });
   await phone.ask("message:read", { partner_id: ana.id, number: 2 });
-  await eventually(() => tablet.heard("message:read")[0] && ana.line.heard("message:read")[0]);
+  await waitUntil(() => tablet.heard("message:read")[0] && ana.line.heard("message:read")[0]);
   assert.deepEqual(ana.line.heard("message:typing"), [{ partner_id: ben.id }]);
   assert.deepEqual(await ben.badges(), { requests: 0, messages: 0, notifications: 0 });
 });

@@ -5,7 +5,7 @@ import { json } from "node:stream/consumers";
 import { after, test } from "node:test";
 import { DAY, MINUTE } from "@twonoons/common";
 import ICAL from "ical.js";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { book, newsOf, propose } from "../support/stories.js";
 import { worldForFile } from "./setup.js";
 
@@ -110,7 +110,7 @@ test("an SMTP outage neither fails a booking nor loses its mail", async () => {
   await world.settled();
   await world.stopMail();
   assert.equal((await book(gus, hana, FRIDAY)).status, "scheduled");
-  await eventually(
+  await waitUntil(
     () => world.db.row`select from graphile_worker.jobs where last_error is not null`,
   );
   await world.resumeMail();
@@ -122,7 +122,7 @@ test("the webhook gets each notification with the stored tokens", async () => {
   await hana.savePushToken({ token: "old", platform: "ios" });
   await hana.savePushToken({ token: "new", platform: "ios" });
   await propose(gus, hana, FRIDAY);
-  const { tokens, title, link } = await eventually(() => posts[0]);
+  const { tokens, title, link } = await waitUntil(() => posts[0]);
   assert.deepEqual(tokens, [{ token: "new", platform: "ios" }]);
   assert.deepEqual([title, link], ["Gus wants to meet", "/meets?segment=requests"]);
 });
@@ -132,7 +132,7 @@ test("a group that is switched off is quiet and unmailed, but Meets still update
   await hana.updateMe({ muted: ["app:requests", "mail:requests"] });
   const socket = await hana.connect();
   await propose(gus, hana, FRIDAY);
-  const { notification, quiet } = await eventually(() => socket.heard("notification:new")[0]);
+  const { notification, quiet } = await waitUntil(() => socket.heard("notification:new")[0]);
   await world.settled();
   assert.deepEqual([quiet, world.mailsTo(hana.email)], [true, []]);
   assert.equal(socket.heard("meeting:update").length, 1);

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { ALL_WEEK, book, newsOf, propose, request, rule, slotStarts } from "../support/stories.js";
 import { refused, worldForFile } from "./setup.js";
 
@@ -27,7 +27,7 @@ test("one sheet makes a request a slot and one notification, however often it is
   const { items } = await hana.requests();
   const shown = items.map(({ section, note, partner }) => [section, note, partner.display_name]);
   assert.deepEqual(shown, Array(2).fill(["incoming", "Hola", "Gus"]));
-  const { notification } = await eventually(() => socket.heard("notification:new")[0]);
+  const { notification } = await waitUntil(() => socket.heard("notification:new")[0]);
   assert.deepEqual([notification.kind, notification.data.count], ["request_received", 2]);
   assert.deepEqual(await hana.badges(), { requests: 2, messages: 0, notifications: 1 });
 });

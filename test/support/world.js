@@ -15,7 +15,7 @@ import sharp from "sharp";
 import { createClient } from "./client.js";
 import { createTestClock } from "./clock.js";
 import { findUnusedPort } from "./ports.js";
-import { eventually } from "./eventually.js";
+import { waitUntil } from "./waitUntil.js";
 
 /** A Wednesday. */
 export const START = "2027-06-02T12:00:00Z";
@@ -92,12 +92,12 @@ export async function startWorld({ at = START, ticking, env: extraEnv, ...parts 
     /** Waits for a mail to an address, and takes it out of the inbox. */
     async takeMail(address, subject = /./) {
       const find = () => world.mailsTo(address).find((mail) => subject.test(mail.subject));
-      return inbox.splice(inbox.indexOf(await eventually(find)), 1)[0];
+      return inbox.splice(inbox.indexOf(await waitUntil(find)), 1)[0];
     },
     takeCode: async (address) => (await world.takeMail(address)).text.match(/\b\d{6}\b/)[0],
     /** Waits until every notification is sent and every job that is due has run. */
     settled: () =>
-      eventually(
+      waitUntil(
         () => world.db.row`
           select where not exists (select from notifications where not is_sent)
             and not exists (select from graphile_worker.jobs where run_at <= now())`,
