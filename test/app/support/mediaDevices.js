@@ -15,7 +15,11 @@ export function mockMediaDevices({
   const isGrantedOnAndroid = async (permission) =>
     granted.includes(ANDROID_PERMISSION_NAMES[permission]);
   jest.spyOn(PermissionsAndroid, "check").mockImplementation(isGrantedOnAndroid);
-  jest.spyOn(PermissionsAndroid, "request").mockImplementation(isGrantedOnAndroid);
+  jest
+    .spyOn(PermissionsAndroid, "request")
+    .mockImplementation(async (permission) =>
+      (await isGrantedOnAndroid(permission)) ? "granted" : "denied",
+    );
   WebRTCModule.checkPermission.mockImplementation(async (name) =>
     granted.includes(name) ? "granted" : "denied",
   );

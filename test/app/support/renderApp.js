@@ -1,3 +1,4 @@
+import { notifyManager } from "@tanstack/react-query";
 import { act, cleanup, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { createApp } from "../../../App";
@@ -28,6 +29,8 @@ jest.mock("socket.io-client", () => ({
     });
   },
 }));
+
+notifyManager.setNotifyFunction(act);
 
 export const notifier = {
   getPermission: jest.fn(),
