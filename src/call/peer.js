@@ -1,3 +1,5 @@
+import { createTaskQueue } from "../utils/taskQueue";
+
 const MAX_ROUND_TRIP_SECONDS = 0.6;
 const MAX_PACKET_LOSS_RATIO = 0.08;
 
@@ -13,7 +15,7 @@ export function createPeer({
   onStateChange,
 }) {
   const pendingCandidates = [];
-  let operationQueue = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let packetTotals = { lost: 0, received: 0 };
   let isClosed = false;
 
@@ -24,7 +26,7 @@ export function createPeer({
   }
 
   function enqueueOperation(operation) {
-    operationQueue = operationQueue.then(async () => {
+    enqueueTask(async () => {
       try {
         if (!isClosed) await operation();
       } catch {

@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { AppState, Platform } from "react-native";
+import { createTaskQueue } from "../utils/taskQueue";
 
 const CHANNEL_ID = "default";
 // iOS keeps at most 64 scheduled notifications.
@@ -37,6 +38,29 @@ const scheduleNotification = ({ id, title, body, link }, trigger) =>
     trigger: { ...trigger, channelId: CHANNEL_ID },
   });
 
+async function scheduleReminders(reminders) {
+  const nextReminders = [...reminders].sort((a, b) => a.at - b.at).slice(0, MAX_REMINDER_COUNT);
+  const nextIds = new Set(nextReminders.map(({ id }) => id));
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (!nextIds.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  // Scheduling an existing identifier replaces that notification.
+  for (const reminder of nextReminders) {
+    await scheduleNotification(reminder, {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: reminder.at,
+    });
+  }
+}
+
+async function clearNotifications() {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}
+
+// Keeps an outdated scheduleReminders call from overwriting a later call or a sign-out.
+const enqueueTask = createTaskQueue();
+
 /** Implements the Notifier interface described in pushService.js. */
 export const deviceNotifier = {
   getPermission,
@@ -58,21 +82,7 @@ export const deviceNotifier = {
     return true;
   },
 
-  async scheduleReminders(reminders) {
-    const nextReminders = [...reminders].sort((a, b) => a.at - b.at).slice(0, MAX_REMINDER_COUNT);
-    const nextIds = new Set(nextReminders.map(({ id }) => id));
-    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-      if (!nextIds.has(identifier))
-        await Notifications.cancelScheduledNotificationAsync(identifier);
-    }
-    // Scheduling an existing identifier replaces that notification.
-    for (const reminder of nextReminders) {
-      await scheduleNotification(reminder, {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: reminder.at,
-      });
-    }
-  },
+  scheduleReminders: (reminders) => enqueueTask(() => scheduleReminders(reminders)),
 
   onOpen(handler) {
     function handleResponse(response) {
@@ -86,8 +96,5 @@ export const deviceNotifier = {
     return () => subscription.remove();
   },
 
-  async clearNotifications() {
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    await Notifications.dismissAllNotificationsAsync();
-  },
+  clearNotifications: () => enqueueTask(clearNotifications),
 };

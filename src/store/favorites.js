@@ -1,21 +1,22 @@
 import { sendMutation } from "../api/mutations";
 import { updateCachedPerson } from "../api/peopleCache";
 import { playHaptic } from "../services/haptics";
+import { createTaskQueue } from "../utils/taskQueue";
 import { showErrorToast } from "./toasts";
 
-let lastRequest = Promise.resolve();
+// Serializes the requests, so that the server applies rapid toggles in order.
+const enqueueTask = createTaskQueue();
 
-/**
- * Updates `is_favorite` optimistically, and rolls it back if the request fails. Requests are
- * serialized so that the server applies rapid toggles in order.
- */
-export function setFavorite(personId, isFavorite) {
+/** Updates `is_favorite` optimistically, and rolls it back if the request fails. */
+export async function setFavorite(personId, isFavorite) {
   playHaptic("selection");
   updateCachedPerson(personId, { is_favorite: isFavorite });
-  lastRequest = lastRequest
-    .then(() => sendMutation(isFavorite ? "addFavorite" : "removeFavorite", { id: personId }))
-    .catch((error) => {
-      updateCachedPerson(personId, { is_favorite: !isFavorite });
-      showErrorToast(error);
-    });
+  try {
+    await enqueueTask(() =>
+      sendMutation(isFavorite ? "addFavorite" : "removeFavorite", { id: personId }),
+    );
+  } catch (error) {
+    updateCachedPerson(personId, { is_favorite: !isFavorite });
+    showErrorToast(error);
+  }
 }

@@ -23,7 +23,8 @@ export const waitForClosingSheets = () =>
  */
 export async function showSheet(Content, props) {
   await waitForClosingSheets();
-  if (getStack().some((sheet) => sheet.Content === Content)) return undefined;
+  const isDuplicate = (sheet) => sheet.Content === Content && sheet.props?.title === props?.title;
+  if (getStack().some(isDuplicate)) return undefined;
   Keyboard.dismiss();
   const sheet = { id: nextId++, Content, props, isOpen: true };
   sheet.removal = new Promise((resolve) => {
@@ -42,8 +43,12 @@ export function hideSheet(id, result) {
   });
 }
 
-export function hideAllSheets() {
-  for (const { id } of getStack()) hideSheet(id);
+/** Closes the sheets from the top down, because iOS dismisses one modal at a time. */
+export async function hideAllSheets() {
+  for (const { id, removal } of [...getStack()].reverse()) {
+    hideSheet(id);
+    await removal;
+  }
 }
 
 /** Unmounts the sheet `firstId` and all sheets above it. By default, unmounts all sheets. */

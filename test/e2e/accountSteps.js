@@ -7,7 +7,7 @@ import {
 } from "../support/locators.js";
 import { plainPhoto } from "../support/world.js";
 
-export const PASSWORD = "correct horse battery";
+const PASSWORD = "correct horse battery";
 
 export async function signUp(page, world, email) {
   await pressButton(page, "Create an account");

@@ -60,6 +60,15 @@ test("onboarding resumes at the same step after a restart", async ({ world, open
   await expect(page.getByRole("progressbar", { name: "Step 2 of 7" })).toBeVisible();
 });
 
+test("text typed during onboarding survives a restart", async ({ world, openApp }) => {
+  const page = await startOnboarding({ world, openApp });
+  await getField(page, "Name").fill("Nora");
+
+  await page.reload();
+
+  await expect(getField(page, "Name")).toHaveValue("Nora");
+});
+
 test("onboarding refuses a birth year under the minimum age", async ({ world, openApp }) => {
   const page = await startOnboarding({ world, openApp });
 

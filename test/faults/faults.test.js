@@ -36,7 +36,7 @@ async function addCompletedMeetings() {
       host: host.id,
       guest: guest.id,
       skill: skillId,
-      start: Date.now() - DAY - index * HOUR,
+      start: ctx.now - DAY - index * HOUR,
       joined: [host.id, guest.id],
     });
     meetingIdsByUser.get(guest).push(id);

@@ -38,6 +38,17 @@ function trackNetwork(page) {
   };
 }
 
+/** Approximates a large system font, which react-native-web does not support. */
+const scaleText = (page, textScale) =>
+  page.evaluate((factor) => {
+    for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
+      for (const property of ["fontSize", "lineHeight"]) {
+        if (style?.[property].endsWith("px"))
+          style[property] = `calc(${style[property]} * ${factor})`;
+      }
+    }
+  }, textScale);
+
 async function clickControl(page, control) {
   const [role, name] = Array.isArray(control) ? control : ["button", control];
   const scope = (await getSheet(page).count()) > 0 ? getSheet(page) : page;
@@ -70,6 +81,7 @@ export async function openScene({ browser, world, samples }, scene, contextOptio
     await clickControl(page, control);
     await waitForIdle();
   }
+  if (scene.textScale) await scaleText(page, scene.textScale);
   if (scrollTo) await getButton(page, scrollTo).scrollIntoViewIfNeeded();
   if (network === "failing") await getText(page, "This didn't load").waitFor();
   if (network === "offline") await page.context().setOffline(true);

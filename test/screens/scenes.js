@@ -153,6 +153,15 @@ const SPANISH_PATHS = {
   settings: "/settings",
 };
 
+const LARGE_TEXT_SCENE_NAMES = [
+  "feed",
+  "member",
+  "request",
+  "meets-upcoming",
+  "calendar",
+  "settings",
+];
+
 const createVariants = (prefix, paths, options) =>
   Object.fromEntries(
     Object.entries(paths).map(([name, path]) => [`${prefix}-${name}`, { path, ...options }]),
@@ -172,6 +181,12 @@ export const SCREENSHOT_SCENES = {
   ...createVariants("loading", { ...LIST_PATHS, ...DETAIL_PATHS }, { network: "pending" }),
   ...createVariants("failing", { ...LIST_PATHS, ...DETAIL_PATHS }, { network: "failing" }),
   ...createVariants("offline", OFFLINE_PATHS, { network: "offline" }),
+  ...Object.fromEntries(
+    LARGE_TEXT_SCENE_NAMES.map((name) => [
+      `large-text-${name}`,
+      { ...CONTENT_SCENES[name], textScale: 1.5 },
+    ]),
+  ),
   ...createVariants("extreme", EXTREME_PATHS, { user: "extreme" }),
   ...createVariants("spanish", SPANISH_PATHS, { contextOptions: { locale: "es-ES" } }),
 };

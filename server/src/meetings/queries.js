@@ -1,9 +1,9 @@
 import { HOUR, LIMITS, remindersOf } from "@twonoons/common";
 import sql from "sql-template-tag";
 
-export const meetingBasics = sql`m.id, m.host_id, m.guest_id, m.start_at, m.end_at, m.room_name`;
+const meetingColumns = sql`m.id, m.host_id, m.guest_id, m.start_at, m.end_at, m.room_name`;
 
-export function nextReminder(meeting, now) {
+function getNextReminderTime(meeting, now) {
   const next = remindersOf(meeting).find(({ at }) => at > now);
   return next ? new Date(next.at) : null;
 }
@@ -22,7 +22,7 @@ export const insertMeeting = ({ db, now }, request) => db.row`
       remind_at, created_at
     )
     select id, host_id, requester_id, skill_id, host_teaches, swap_skill_id, start_at, end_at,
-      ${nextReminder(request, now)}, ${now}
+      ${getNextReminderTime(request, now)}, ${now}
     from accepted returning *
   ),
   seated as (
@@ -30,7 +30,7 @@ export const insertMeeting = ({ db, now }, request) => db.row`
     select id, person, partner, start_at, end_at, ${isFairNotice(request, now)}
     from m, lateral (values (host_id, guest_id), (guest_id, host_id)) pair (person, partner)
   )
-  select ${meetingBasics} from m`;
+  select ${meetingColumns} from m`;
 
 /** These people's uncancelled meetings from about a day before an instant to a day after it. */
 export const listMeetingsAround = ({ db }, people, instant) => db.rows`
@@ -46,14 +46,14 @@ export const peopleOfMeeting = ({ me }, id) => sql`(
 )::uuid[]`;
 
 export const lockMeeting = ({ db, me }, id) => db.row`
-  select ${meetingBasics}, m.status, m.suggested_by, m.suggested_start_at,
+  select ${meetingColumns}, m.status, m.suggested_by, m.suggested_start_at,
     case when m.host_id = ${me} then m.guest_id else m.host_id end as partner_id
   from meetings m where m.id = ${id} and ${me} in (m.host_id, m.guest_id)
   for no key update`;
 
 /** A person's meetings that have not ended: all of them, or those with one partner. */
 export const lockMeetingsOf = ({ db, now }, person, partner) => db.rows`
-  select ${meetingBasics} from meetings m
+  select ${meetingColumns} from meetings m
   where m.status in ('scheduled', 'live') and m.id = any (array(
     select meeting_id from participants
     where profile_id = ${person} and partner_id = coalesce(${partner}, partner_id)
@@ -92,17 +92,17 @@ export const markClosed = ({ db }, ids, { cutShort = false } = {}) => db.rows`
     remind_at = null
   from closed
   where m.id = any (${ids}) and closed.meeting_id = m.id and closed.profile_id = m.host_id
-  returning ${meetingBasics}, m.status`;
+  returning ${meetingColumns}, m.status`;
 
 export const lockDueReminders = ({ db, now }, count) => db.rows`
-  select ${meetingBasics} from meetings m where m.remind_at <= ${now}
+  select ${meetingColumns} from meetings m where m.remind_at <= ${now}
   limit ${count} for no key update skip locked`;
 
 export const advanceReminders = ({ db, now }, meetings) => db.run`
   update meetings m set remind_at = due.at
   from unnest(
     ${meetings.map(({ id }) => id)}::uuid[],
-    ${meetings.map((meeting) => nextReminder(meeting, now))}::timestamptz[]
+    ${meetings.map((meeting) => getNextReminderTime(meeting, now))}::timestamptz[]
   ) due (id, at)
   where m.id = due.id`;
 
@@ -114,7 +114,7 @@ export const moveMeeting = ({ db, now }, moved) => db.run`
   with m as (
     update meetings
     set start_at = ${moved.start_at}, end_at = ${moved.end_at}, status = 'scheduled',
-      sequence = sequence + 1, remind_at = ${nextReminder(moved, now)},
+      sequence = sequence + 1, remind_at = ${getNextReminderTime(moved, now)},
       suggested_by = null, suggested_start_at = null
     where id = ${moved.id} returning request_id, start_at, end_at
   ),

@@ -4,7 +4,7 @@ import Rating from "../reviews/Rating";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 
-/** The rating, meeting count and attendance of a requester. */
+/** The rating, meeting count and attendance of the other person in a request. */
 export default function Reputation({ reputation }) {
   const { t } = useTranslation();
   const { meetings_held, attendance } = reputation;

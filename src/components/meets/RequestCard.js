@@ -36,9 +36,7 @@ export default function RequestCard({ request }) {
           )
         }
       />
-      {request.section === "incoming" && request.reputation && (
-        <Reputation reputation={request.reputation} />
-      )}
+      {isPending && request.reputation && <Reputation reputation={request.reputation} />}
       {isPending && (is_proposal || any_one) && (
         <Row>
           <Tag label={is_proposal ? t("meets.proposal") : t("meets.anyOne")} tone="amber" small />

@@ -20,6 +20,7 @@ export default function ConfirmSheet({
   cancelLabel,
   reasonLabel,
   destructive = true,
+  confirmDiscardReason,
   onConfirm,
 }) {
   const { t } = useTranslation();
@@ -44,7 +45,7 @@ export default function ConfirmSheet({
     </>
   );
   return (
-    <Sheet title={title} footer={footer}>
+    <Sheet title={title} footer={footer} confirmDismiss={reason ? confirmDiscardReason : undefined}>
       <Text color="muted">{body}</Text>
       {Boolean(reasonLabel) && (
         <TextField

@@ -41,5 +41,5 @@ export default function DatePickerSheet({ title, value, minDate, maxDate }) {
 }
 
 const styles = StyleSheet.create({
-  calendar: { height: size.picker, marginHorizontal: space.sm },
+  calendar: { height: size.datePicker, marginHorizontal: space.sm },
 });

@@ -36,7 +36,7 @@ function createPaperTheme(scheme) {
       surface: palette.card,
       onSurface: palette.text,
       surfaceVariant: palette.inset,
-      onSurfaceVariant: palette.muted,
+      onSurfaceVariant: palette.text,
       outline: palette.outline,
       elevation: { ...baseTheme.colors.elevation, level3: palette.card },
     },

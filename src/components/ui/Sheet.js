@@ -41,6 +41,11 @@ export default function Sheet({
   const { isWide } = useBreakpoints();
   const duration = useReducedMotion() ? 1 : ANIMATION_DURATION;
 
+  // On iOS, onModalHide fires while the view controller is still presented. A sheet or system
+  // picker opened at that point would fail to appear.
+  const hiddenListener =
+    Platform.OS === "ios" ? { onDismiss: handleHidden } : { onModalHide: handleHidden };
+
   async function dismissSheet() {
     if (!confirmDismiss || (await confirmDismiss())) closeSheet();
   }
@@ -48,7 +53,7 @@ export default function Sheet({
   return (
     <Modal
       isVisible={isOpen}
-      onModalHide={handleHidden}
+      {...hiddenListener}
       onBackButtonPress={dismissSheet}
       customBackdrop={
         <Pressable aria-hidden tabIndex={-1} onPress={dismissSheet} style={styles.backdrop} />

@@ -50,7 +50,7 @@ export default function TimePickerSheet({ title, value }) {
   );
   return (
     <Sheet title={title} footer={footer} scrollable={false}>
-      <View style={{ height: showsDial ? size.picker : size.thumbnail + space.lg }}>
+      <View style={{ height: showsDial ? size.timePicker : size.thumbnail + space.lg }}>
         <PaperThemeProvider>
           <Column align="center">
             <TimePicker

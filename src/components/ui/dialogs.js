@@ -15,7 +15,8 @@ export async function showMenu(title, items) {
 }
 
 /** Resolves to true if the user confirms. `props` are those of ConfirmSheet. */
-export const askConfirmation = (props) => showSheet(ConfirmSheet, props);
+export const askConfirmation = (props) =>
+  showSheet(ConfirmSheet, { ...props, confirmDiscardReason: confirmDiscard });
 
 export const confirmDiscard = () =>
   askConfirmation({

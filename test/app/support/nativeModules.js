@@ -33,6 +33,18 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
+// React Native's own Modal mock never calls onDismiss.
+jest.mock("react-native/Libraries/Modal/Modal", () => {
+  const { useEffect } = require("react");
+  function Modal({ visible, onDismiss, children }) {
+    useEffect(() => {
+      if (!visible) onDismiss?.();
+    }, [visible, onDismiss]);
+    return visible ? children : null;
+  }
+  return { __esModule: true, default: Modal };
+});
+
 Image.getSizeWithHeaders = (_uri, _headers, onSuccess) => onSuccess(100, 100);
 
 NativeModules.WebRTCModule = {

@@ -1,4 +1,5 @@
-import { notifyManager } from "@tanstack/react-query";
+import timers from "node:timers";
+import { notifyManager, timeoutManager } from "@tanstack/react-query";
 import { act, cleanup, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { createApp } from "../../../App";
@@ -31,6 +32,13 @@ jest.mock("socket.io-client", () => ({
 }));
 
 notifyManager.setNotifyFunction(act);
+// The query cache's garbage collection timers must not keep the test process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => timers.setTimeout(callback, delay).unref(),
+  clearTimeout: timers.clearTimeout,
+  setInterval: timers.setInterval,
+  clearInterval: timers.clearInterval,
+});
 
 export const notifier = {
   getPermission: jest.fn(),
