@@ -12,9 +12,12 @@ import TabHeader from "../components/ui/TabHeader";
 import Toolbar from "../components/ui/Toolbar";
 import { usePagedQuery } from "../hooks/useApiQuery";
 import { useDebouncedValue } from "../hooks/useDebouncedValue";
+import { useFormatters } from "../hooks/useFormatters";
 import { toFilterParams, useDiscovery } from "../store/discovery";
+import { normalizeForSearch } from "../utils/text";
 
 export default function SearchScreen() {
+  const { formatSkill } = useFormatters();
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
   const filters = useDiscovery((state) => state.search);
@@ -23,6 +26,13 @@ export default function SearchScreen() {
     placeholderData: keepPreviousData,
     gcTime: 5 * MINUTE,
   });
+
+  function isSearchedSkill(skill) {
+    if (skill.id === input.skill_id) return true;
+    return (
+      input.q !== "" && normalizeForSearch(formatSkill(skill)).includes(normalizeForSearch(input.q))
+    );
+  }
 
   return (
     <Screen
@@ -40,7 +50,7 @@ export default function SearchScreen() {
       <PagedList
         key={JSON.stringify(input)}
         query={query}
-        renderItem={(person) => <PersonCard person={person} />}
+        renderItem={(person) => <PersonCard person={person} isSkillPinned={isSearchedSkill} />}
         empty={<NoMatchesState listName="search" onReset={() => setSearchText("")} />}
       />
     </Screen>

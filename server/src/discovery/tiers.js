@@ -27,7 +27,7 @@ function filtersOf(viewer, filters) {
   const { kind, level, country, language, min_rating } = filters;
   const matches = matchesWith(viewer);
   const parts = [
-    viewer.is_minor ? anyOf(["minor", filters.include_adults && "adult"]) : "adult",
+    viewer.is_minor ? anyOf(["minor", filters.include_adults && "!minor"]) : "!minor",
     country && `c${country}`,
     language && `l${language}`,
     min_rating && `r${min_rating * 10}`,
@@ -70,7 +70,7 @@ function byMatch(viewer, filters, required) {
 }
 
 /** Two-way matches, those who offer what the viewer wants, those who want it, then the rest. */
-export const feedTiers = (viewer, filters) => byMatch(viewer, filters, ["photo"]);
+export const feedTiers = (viewer, filters) => byMatch(viewer, filters, ["!nophoto"]);
 
 /** Every typed word must match: a name or an offered skill, then a wanted skill, then a typo. */
 export function searchTiers(viewer, filters) {

@@ -32,13 +32,20 @@ export function createRealtime(services, http, events) {
   io.adapter(createAdapter(link.pool, { errorHandler, payloadThreshold: 7900 }));
   const sockets = serveSockets(services, io, events);
 
+  const emitLocally = (profileIds, event, payload) =>
+    io.local.to(profileIds.map(roomOfPerson)).emit(event, payload);
+  io.on("emit_to_people", emitLocally);
+
   return {
     io,
     listening: link.listening,
     flush: link.flush,
     /** Emits to every device of these people. */
     emit(profileIds, event, payload) {
-      if (profileIds.length > 0) io.to(profileIds.map(roomOfPerson)).emit(event, payload);
+      if (profileIds.length === 0) return;
+      // io.to() would wait for the adapter's database round trip before emitting locally.
+      emitLocally(profileIds, event, payload);
+      io.serverSideEmit("emit_to_people", profileIds, event, payload);
     },
     async close() {
       await io.close();

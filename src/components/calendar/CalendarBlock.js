@@ -32,7 +32,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.small,
     borderWidth: size.border,
   },
-  rule: { borderColor: colors.tealLine, backgroundColor: colors.tealTint },
+  rule: {
+    justifyContent: "flex-start",
+    paddingTop: space.xs,
+    borderColor: colors.tealLine,
+    backgroundColor: colors.tealTint,
+  },
   extra: { borderStyle: "dashed", borderColor: colors.teal, backgroundColor: colors.page },
   request: {
     borderStyle: "dashed",

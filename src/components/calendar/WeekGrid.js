@@ -68,7 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     right: 0,
     marginTop: -typography.caption.lineHeight / 2,
   },
-  hourLabel: { width: size.tile },
+  hourLabel: { minWidth: size.tile },
   hourLine: { flex: 1, height: size.border, backgroundColor: colors.line },
   columns: { marginLeft: size.tile },
 }));

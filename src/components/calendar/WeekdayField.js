@@ -17,7 +17,7 @@ export default function WeekdayField({ value, onChange }) {
   const weekdays = Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
   return (
     <FieldFrame label={t("calendar.days")}>
-      <Row gap="xs" wrap>
+      <Row gap="xs">
         {weekdays.map((weekday) => (
           <SelectableTile
             key={weekday}
@@ -35,5 +35,5 @@ export default function WeekdayField({ value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: size.touch, maxWidth: size.action, minHeight: size.touch },
+  tile: { flex: 1, minWidth: 0, paddingHorizontal: 0, minHeight: size.touch },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { createThemedStyles } from "../../context/ThemeContext";
+import { useBreakpoints } from "../../hooks/useBreakpoints";
 import { useFormatters } from "../../hooks/useFormatters";
 import { size } from "../../theme/sizes";
 import Avatar from "../ui/Avatar";
@@ -17,6 +18,7 @@ export default function PartnerView({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatShortName } = useFormatters();
+  const { isWide } = useBreakpoints();
   const name = formatShortName(partner);
 
   function getStatusText() {
@@ -29,7 +31,13 @@ export default function PartnerView({
   return (
     <>
       {/* Stays mounted under the cover: in a browser, the same element plays the audio. */}
-      {remoteStream && <VideoView stream={remoteStream} label={t("call.partnerVideo", { name })} />}
+      {remoteStream && (
+        <VideoView
+          stream={remoteStream}
+          fit={isWide ? "contain" : "cover"}
+          label={t("call.partnerVideo", { name })}
+        />
+      )}
       {statusText !== null && (
         <Column
           gap="lg"

@@ -5,10 +5,9 @@ const VIDEO_STYLE = {
   inset: 0,
   width: "100%",
   height: "100%",
-  objectFit: "cover",
 };
 
-export default function VideoView({ stream, label, isLocal, isMirrored }) {
+export default function VideoView({ stream, label, fit = "cover", isLocal, isMirrored }) {
   const videoRef = useRef(null);
 
   useEffect(() => {
@@ -22,7 +21,7 @@ export default function VideoView({ stream, label, isLocal, isMirrored }) {
       autoPlay
       playsInline
       muted={isLocal}
-      style={{ ...VIDEO_STYLE, transform: isMirrored ? "scaleX(-1)" : "none" }}
+      style={{ ...VIDEO_STYLE, objectFit: fit, transform: isMirrored ? "scaleX(-1)" : "none" }}
     />
   );
 }

@@ -12,7 +12,7 @@ import CountryAndTime from "./CountryAndTime";
 import NextFreeSlot from "./NextFreeSlot";
 
 /** A list card that opens the profile of `person`. `children` are rendered below the summary. */
-export default function PersonCard({ person, children }) {
+export default function PersonCard({ person, isSkillPinned, children }) {
   const navigation = useNavigation();
   return (
     <Card>
@@ -28,8 +28,8 @@ export default function PersonCard({ person, children }) {
             </Column>
             <Rating subject={person} />
           </Row>
-          <SkillTags person={person} kind="offers" small />
-          <SkillTags person={person} kind="wants" small />
+          <SkillTags person={person} kind="offers" isPinned={isSkillPinned} small />
+          <SkillTags person={person} kind="wants" isPinned={isSkillPinned} small />
           <NextFreeSlot startAt={person.next_free_at} />
         </Column>
       </Touchable>

@@ -9,16 +9,19 @@ import Photo from "../ui/Photo";
 import Touchable from "../ui/Touchable";
 
 // A portrait's face is usually above its center.
-const FACE_POSITION = { top: "35%", left: "50%" };
-const HEIGHT_RATIO = 0.38;
+const FACE_POSITION = { top: "45%", left: "50%" };
+const HEIGHT_TO_WIDTH_RATIO = 0.85;
 
 /** The first photo of `profile`. Pressing it calls `onOpenPhoto(0)`. */
 export default function ProfileCover({ profile, onOpenPhoto }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const coverStyle = [styles.cover, { height: insets.top + height * HEIGHT_RATIO }];
+  const { width } = useWindowDimensions();
+  const coverStyle = [
+    styles.cover,
+    { height: insets.top + Math.min(width, size.dialog) * HEIGHT_TO_WIDTH_RATIO },
+  ];
 
   if (!profile.cover_key) {
     return (

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { useCurrentUser } from "../../context/CurrentUserContext";
+import { useBreakpoints } from "../../hooks/useBreakpoints";
 import { useFormatters } from "../../hooks/useFormatters";
 import { showSheet } from "../../store/sheets";
 import FavoriteButton from "../discovery/FavoriteButton";
@@ -33,6 +34,7 @@ export default function PublicProfile({ profile, onScroll }) {
   const navigation = useNavigation();
   const currentUser = useCurrentUser();
   const { formatLanguage } = useFormatters();
+  const { isNarrow } = useBreakpoints();
   const [photoIndex, setPhotoIndex] = useState(null);
   const isOwnProfile = profile.id === currentUser.id;
 
@@ -49,7 +51,7 @@ export default function PublicProfile({ profile, onScroll }) {
             <Row>
               <Button
                 title={t("request.open")}
-                icon={VideoIcon}
+                icon={isNarrow ? null : VideoIcon}
                 variant="gradient"
                 grow
                 onPress={() => showSheet(RequestSheet, { hostId: profile.id })}

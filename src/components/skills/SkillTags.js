@@ -10,15 +10,17 @@ import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 import { SKILL_KIND_TONES } from "./skillAppearance";
 
-/** One line with the `kind` skills of `person`. Those that match the current user come first. */
-export default function SkillTags({ person, kind, small }) {
+/** One line of the `kind` skills of `person`: `isPinned` skills first, then the user's matches. */
+export default function SkillTags({ person, kind, small, isPinned = () => false }) {
   const { t } = useTranslation();
   const currentUser = useCurrentUser();
   const { formatSkill } = useFormatters();
   const { isNarrow } = useBreakpoints();
   const { learnable, teachable } = matchSkills(currentUser, person);
   const matches = kind === "offers" ? learnable : teachable;
-  const skills = [...matches, ...person.skills[kind].filter((skill) => !hasSkill(matches, skill))];
+  const skills = [
+    ...new Set([...person.skills[kind].filter(isPinned), ...matches, ...person.skills[kind]]),
+  ];
   if (skills.length === 0) return null;
 
   const visibleCount = isNarrow ? 1 : 2;
@@ -47,5 +49,5 @@ export default function SkillTags({ person, kind, small }) {
 }
 
 const styles = StyleSheet.create({
-  label: { minWidth: size.action },
+  label: { flexShrink: 0, minWidth: size.action },
 });

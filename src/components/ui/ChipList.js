@@ -1,8 +1,11 @@
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useBreakpoints } from "../../hooks/useBreakpoints";
 import { space } from "../../theme/sizes";
 
 /** Lays out chips in wrapping rows, or in one horizontal scroll view if `scrollable`. */
 export default function ChipList({ scrollable, scrollRef, children, ...props }) {
+  // A wide window is usually operated with a mouse, which needs the scroll bar.
+  const { isWide } = useBreakpoints();
   if (!scrollable)
     return (
       <View style={styles.wrapping} {...props}>
@@ -14,7 +17,7 @@ export default function ChipList({ scrollable, scrollRef, children, ...props }) 
       <ScrollView
         ref={scrollRef}
         horizontal
-        showsHorizontalScrollIndicator={false}
+        showsHorizontalScrollIndicator={isWide}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
         contentContainerStyle={styles.scrollContent}
