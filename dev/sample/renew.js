@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { DAY, HOUR, MINUTE } from "@twonoons/common";
+import { api, DAY, HOUR, MINUTE, msOf } from "@twonoons/common";
 import { listSlots } from "@twonoons/server/availability/listSlots.js";
 import { acceptRequest } from "@twonoons/server/requests/accept.js";
 import { sendRequests } from "@twonoons/server/requests/send.js";
@@ -29,11 +29,11 @@ async function renewBooking(ctx, { requester, host_id, skill_id, note, accepted 
   const as = { ...ctx, me: requester };
   const { items } = await listSlots(as, { id: host_id });
   const slot = items.find(
-    ({ start_at, viewer_busy }) => !viewer_busy && start_at - ctx.now > DAY / 2,
+    ({ start_at, viewer_busy }) => !viewer_busy && msOf(start_at) - ctx.now > DAY / 2,
   );
   if (!slot) return;
-  const sheet = { client_id: randomUUID(), host_id, skill_id, note, slots: [slot] };
-  const sent = await sendRequests(as, { ...sheet, any_one: false, is_proposal: false });
+  const input = { client_id: randomUUID(), host_id, skill_id, note, slots: [slot] };
+  const sent = await sendRequests(as, api.sendRequests.input.parse(input));
   if (accepted) await acceptRequest({ ...ctx, me: host_id }, sent.items[0]);
 }
 

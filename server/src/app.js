@@ -1,10 +1,10 @@
-import { api, Refusal } from "@twonoons/common";
+import { Refusal } from "@twonoons/common";
 import compression from "compression";
 import cors from "cors";
 import express from "express";
 import { routes } from "./areas.js";
+import { createApiRouter } from "./http/apiRouter.js";
 import { answerError } from "./http/errors.js";
-import { serveEndpoint } from "./http/serveEndpoint.js";
 import { webApp } from "./http/webApp.js";
 
 export function createApp(services, webRoot) {
@@ -17,10 +17,7 @@ export function createApp(services, webRoot) {
     app.use(cors({ origin: settings.WEB_URL, credentials: true, exposedHeaders, maxAge: 600 }));
   }
   app.use(compression());
-  for (const [name, endpoint] of Object.entries(api)) {
-    const method = endpoint.method.toLowerCase();
-    app[method](endpoint.path, serveEndpoint(services, endpoint, routes[name]));
-  }
+  app.use(createApiRouter(services, routes));
   if (webRoot) app.use(webApp(webRoot));
 
   app.use((_request, _response, next) => next(new Refusal("not_found")));

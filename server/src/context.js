@@ -3,8 +3,9 @@
  * piece of work began (`now`), and for a signed-in caller `me` (their profile id) and `sessionId`.
  */
 export const contextOf = (services, session) => ({
-  ...services,
   now: services.clock.now(),
   me: session?.profileId,
   sessionId: session?.id,
+  // The spread comes last because V8 is slow to add properties to a spread copy.
+  ...services,
 });

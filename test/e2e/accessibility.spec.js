@@ -24,15 +24,25 @@ test("accessibility", async ({ world, browsers }) => {
   const samples = await createSampleUsers(world);
   const violations = [];
 
-  for (const [name, scene] of Object.entries(ACCESSIBILITY_SCENES)) {
-    const page = await openScene({ browser: browsers.red, world, samples }, scene);
-    for (const colorScheme of ["light", "dark"]) {
-      await page.emulateMedia({ colorScheme });
-      for (const violation of await findViolations(page))
-        violations.push(`${name}, ${colorScheme}: ${violation}`);
+  async function auditScenes(scenes) {
+    for (const [name, scene] of scenes) {
+      const page = await openScene({ browser: browsers.red, world, samples }, scene);
+      for (const colorScheme of ["light", "dark"]) {
+        await page.emulateMedia({ colorScheme });
+        for (const violation of await findViolations(page))
+          violations.push(`${name}, ${colorScheme}: ${violation}`);
+      }
+      await page.context().close();
     }
-    await page.context().close();
   }
+
+  // Each half runs sequentially. The call scenes share one seat, so they must be in the same half.
+  const scenes = Object.entries(ACCESSIBILITY_SCENES);
+  const splitIndex = scenes.findIndex(([, { path }]) => path.startsWith("/call/"));
+  await Promise.all([
+    auditScenes(scenes.slice(0, splitIndex)),
+    auditScenes(scenes.slice(splitIndex)),
+  ]);
 
   expect(violations).toEqual([]);
 });

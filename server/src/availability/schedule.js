@@ -34,8 +34,13 @@ export const scheduleJson = (now) => sql`json_build_object(
 )`;
 
 /** The arguments of `freeSlots`. */
-export const readSchedule = ({ rules, exceptions, busy, ...settings }, now) => ({
-  ...settings,
+export const readSchedule = (
+  { timeZone, breakMinutes, dailyLimit, rules, exceptions, busy },
+  now,
+) => ({
+  timeZone,
+  breakMinutes,
+  dailyLimit,
   now,
   busy: readBusy(busy),
   rules: rules.map(([weekday, start_time, end_time, slot_minutes]) => ({

@@ -11,9 +11,21 @@ const CARDS_PER_PAGE = 10;
 const bigint = z.string().regex(/^\d{1,18}$/);
 const listingCursor = z.tuple([z.int().min(1).max(9), bigint, bigint]);
 
-function toCard({ now }, { tier, rank, created_at, schedule, time_zone, ...card }) {
-  const [next] = freeSlots({ ...readSchedule(schedule, now), most: 1 });
-  return { ...card, utc_offset: offsetAt(time_zone, now), next_free_at: next?.start_at ?? null };
+function toCard({ now }, row) {
+  const [nextSlot] = freeSlots({ most: 1, ...readSchedule(row.schedule, now) });
+  return {
+    id: row.id,
+    display_name: row.display_name,
+    country: row.country,
+    cover_key: row.cover_key,
+    skills: row.skills,
+    rating_avg: row.rating_avg,
+    rating_count: row.rating_count,
+    is_minor: row.is_minor,
+    is_favorite: row.is_favorite,
+    utc_offset: offsetAt(row.time_zone, now),
+    next_free_at: nextSlot?.start_at ?? null,
+  };
 }
 
 async function discover(ctx, filters, tiersOf) {
