@@ -61,7 +61,9 @@ export function startCall({
       partnerSeat = nextSeat;
       peer = createReconnectingPeer({
         isHost: meeting.role === "host",
-        createConnection: () => createConnection(iceConfiguration),
+        // "max-bundle" gathers candidates and allocates a relay once, not once per track.
+        createConnection: () =>
+          createConnection({ ...iceConfiguration, bundlePolicy: "max-bundle" }),
         getStream: () => stream,
         sendSignal,
         onChange: updateState,
