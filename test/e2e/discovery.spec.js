@@ -78,6 +78,18 @@ test("a skill filter narrows the feed", async ({ world, openApp }) => {
   await expect(page.getByRole("link")).toContainText("Ben");
 });
 
+test("dragging a sheet's header down closes it", async ({ world, openApp }) => {
+  const page = await openApp(await world.member("Vera"));
+  await pressButton(page, "Feed settings");
+
+  await page.getByRole("heading", { name: "Feed settings" }).hover();
+  await page.mouse.down();
+  await page.mouse.move(200, 600, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(getSheet(page)).toHaveCount(0);
+});
+
 test("search finds a skill despite a typo", async ({ world, openApp }) => {
   const page = await openApp(await createViewer(world), "/find");
 

@@ -11,7 +11,8 @@ import TextField from "./TextField";
 
 /**
  * Asks for confirmation, runs `onConfirm(reason)` and closes with true if it succeeds.
- * `reasonLabel` adds an optional text field for `reason`.
+ * `reasonLabel` adds an optional text field for `reason`, and `confirmDiscardReason()` is
+ * awaited before a typed reason is discarded.
  */
 export default function ConfirmSheet({
   title,

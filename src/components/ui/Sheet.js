@@ -1,18 +1,18 @@
 import { useContext } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Platform, Pressable, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Platform, Pressable, ScrollView } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SheetContext } from "../../context/SheetContext";
 import { createThemedStyles } from "../../context/ThemeContext";
 import { useBreakpoints } from "../../hooks/useBreakpoints";
-import { FLOATING_SHADOW } from "../../theme/colors";
-import { radius, size, space } from "../../theme/sizes";
+import { space } from "../../theme/sizes";
 import Column from "./Column";
 import IconButton from "./IconButton";
 import { XIcon } from "./icons";
 import Row from "./Row";
+import SheetPanel from "./SheetPanel";
 import Text from "./Text";
 import ToastHost from "./ToastHost";
 
@@ -50,6 +50,23 @@ export default function Sheet({
     if (!confirmDismiss || (await confirmDismiss())) closeSheet();
   }
 
+  const header = (
+    <Row gap="md" style={styles.header}>
+      {leading}
+      <Column grow>
+        <Text variant="lead" role="heading" numberOfLines={3}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="small" color="muted">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      <IconButton icon={XIcon} label={t("common.close")} onPress={dismissSheet} />
+    </Row>
+  );
+
   return (
     <Modal
       isVisible={isOpen}
@@ -79,29 +96,7 @@ export default function Sheet({
           { paddingTop: insets.top + space.xl },
         ]}
       >
-        <View
-          onAccessibilityEscape={dismissSheet}
-          style={[
-            styles.panel,
-            tall && styles.tall,
-            isWide ? styles.dialog : { paddingBottom: insets.bottom },
-          ]}
-        >
-          {!isWide && <View style={styles.grabber} />}
-          <Row gap="md" style={styles.header}>
-            {leading}
-            <Column grow>
-              <Text variant="lead" role="heading" numberOfLines={3}>
-                {title}
-              </Text>
-              {Boolean(subtitle) && (
-                <Text variant="small" color="muted">
-                  {subtitle}
-                </Text>
-              )}
-            </Column>
-            <IconButton icon={XIcon} label={t("common.close")} onPress={dismissSheet} />
-          </Row>
+        <SheetPanel header={header} tall={tall} isDialog={isWide} onDismiss={dismissSheet}>
           {scrollable ? (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
               {children}
@@ -114,7 +109,7 @@ export default function Sheet({
               {footer}
             </Column>
           )}
-        </View>
+        </SheetPanel>
       </KeyboardAvoidingView>
       {/* A native modal covers the root view, so toasts and further sheets render inside it. */}
       <ToastHost />
@@ -133,32 +128,7 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: "box-none",
   },
   dialogContainer: { justifyContent: "center" },
-  panel: {
-    flexShrink: 1,
-    width: "100%",
-    maxWidth: size.content,
-    overflow: "hidden",
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.card,
-  },
-  tall: { flex: 1 },
-  dialog: {
-    maxWidth: size.dialog,
-    marginBottom: space.xl,
-    paddingTop: space.sm,
-    borderRadius: radius.sheet,
-    ...FLOATING_SHADOW,
-  },
-  grabber: {
-    alignSelf: "center",
-    width: size.tile,
-    height: space.xs,
-    marginTop: space.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.outline,
-  },
-  header: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  header: { paddingVertical: space.sm },
   body: {
     flexGrow: 1,
     gap: space.md,
