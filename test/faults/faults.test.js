@@ -23,7 +23,7 @@ const cluster = await startCluster(USER_COUNT);
 const {
   ctx,
   users,
-  servers: [survivor, victim],
+  servers: [survivingServer, killedServer],
 } = cluster;
 const { db } = ctx;
 const skillId = (await skillIdsByName(ctx)).Spanish;
@@ -53,13 +53,31 @@ async function sendSignalAcrossServers() {
     skill: skillId,
     start: Date.now(),
   });
-  const hostSocket = await join(cluster.createDevice(host, survivor), meeting);
-  const guestSocket = await join(cluster.createDevice(guest, victim), meeting);
+  const hostSocket = await join(cluster.createDevice(host, survivingServer), meeting);
+  const guestSocket = await join(cluster.createDevice(guest, killedServer), meeting);
   await hostSocket.ask("call:signal", {
     to: guestSocket.seat,
     signal: { type: "offer", attempt: 1, sdp: "v=0" },
   });
   return (await waitUntil(() => guestSocket.heard("call:signal")[0])).signal;
+}
+
+/** Cancels a meeting on one server, and returns the notification as received on the other. */
+async function sendNotificationAcrossServers() {
+  const [host, guest] = users;
+  const { id } = await addMeeting(ctx, {
+    host: host.id,
+    guest: guest.id,
+    skill: skillId,
+    start: Date.now() + 2 * HOUR,
+  });
+  const guestSocket = await cluster.createDevice(guest, killedServer).connect();
+  await cluster.createDevice(host, survivingServer).cancelMeeting({ id });
+  const findNotification = () =>
+    guestSocket
+      .heard("notification:new")
+      .find(({ notification }) => notification.meeting_id === id);
+  return (await waitUntil(findNotification)).notification;
 }
 
 async function listAllNotifications(user) {
@@ -82,7 +100,7 @@ async function runFaultScenario() {
     users,
     skillId,
     completedMeetings: await addCompletedMeetings(),
-    fallbackUrl: survivor.url,
+    fallbackUrl: survivingServer.url,
     random: seededRandom(3),
   });
   try {
@@ -91,18 +109,19 @@ async function runFaultScenario() {
     await cluster.stopMail();
     await sleep(2 * PHASE_DURATION);
     const signal = await sendSignalAcrossServers();
-    await victim.stopProcess("SIGKILL");
+    const notification = await sendNotificationAcrossServers();
+    await killedServer.stopProcess("SIGKILL");
     await sleep(PHASE_DURATION);
     await cluster.terminateDatabaseConnections();
     await sleep(PHASE_DURATION);
     await cluster.resumeMail();
-    return { acknowledged: workload.acknowledged, crossServerSignal: signal };
+    return { acknowledged: workload.acknowledged, crossServer: { signal, notification } };
   } finally {
     await workload.stopLoad();
   }
 }
 
-const { acknowledged, crossServerSignal } = await runFaultScenario().catch(async (error) => {
+const { acknowledged, crossServer } = await runFaultScenario().catch(async (error) => {
   await cluster.stopCluster();
   throw error;
 });
@@ -157,7 +176,7 @@ test("nobody is booked twice", async () => {
 
 test("each request produced exactly one notification", async () => {
   for (const user of users) {
-    user.url = survivor.url;
+    user.url = survivingServer.url;
     const notifications = (await listAllNotifications(user)).filter(
       ({ kind }) => kind === "request_received",
     );
@@ -188,13 +207,17 @@ test("the mail for every request arrives once SMTP is back", async () => {
 });
 
 test("call signaling crosses servers after their database connections were terminated", () => {
-  assert.deepEqual(crossServerSignal, { type: "offer", attempt: 1, sdp: "v=0" });
+  assert.deepEqual(crossServer.signal, { type: "offer", attempt: 1, sdp: "v=0" });
+});
+
+test("a notification reaches a socket on the other server", () => {
+  assert.equal(crossServer.notification.kind, "meeting_cancelled");
 });
 
 test("the surviving server is ready", async () => {
-  assert.equal((await fetch(`${survivor.url}/ready`)).status, 204);
+  assert.equal((await fetch(`${survivingServer.url}/ready`)).status, 204);
 });
 
 test("the surviving server exits cleanly on SIGTERM", async () => {
-  assert.equal(await survivor.stopProcess("SIGTERM"), 0);
+  assert.equal(await survivingServer.stopProcess("SIGTERM"), 0);
 });
