@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { SECOND } from "@twonoons/common";
 import { run } from "graphile-worker";
 import { contextOf } from "../context.js";
 import { mailNews, postPush } from "../notifications/deliver.js";
@@ -17,13 +19,18 @@ const TASKS = {
   delete_account: (ctx, { profile_id }) => deleteAccount({ ...ctx, me: profile_id }),
 };
 
-export async function startWorker(services) {
+const RESTART_DELAY = SECOND;
+
+async function startRunner(services) {
   const withContext = ([name, task]) => [name, (payload) => task(contextOf(services), payload)];
   const runner = await run({
     pgPool: services.pool,
     taskList: Object.fromEntries(Object.entries(TASKS).map(withContext)),
     crontab: "* * * * * sweep ?max=1&priority=-1",
     concurrency: 4,
+    // With these set, a failure to record a job's result stops the runner. Without them, it is an
+    // unhandled rejection that ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     noHandleSignals: true,
     logger: workerLog(services.log),
   });
@@ -32,4 +39,38 @@ export async function startWorker(services) {
     services.log.warn({ err: error, task, attempts }, "a job failed");
   });
   return runner;
+}
+
+/** Starts the job runner, and restarts it whenever a database error stops it. */
+export async function startWorker(services) {
+  let runner = await startRunner(services);
+  let isStopping = false;
+  let requestStop;
+  const stopRequest = new Promise((resolve) => {
+    requestStop = resolve;
+  });
+
+  async function superviseRunner() {
+    while (!isStopping) {
+      try {
+        runner ??= await startRunner(services);
+        await Promise.race([runner.promise, stopRequest]);
+        if (isStopping) return await runner.stop();
+        services.log.warn("the job runner stopped and will be restarted");
+      } catch (err) {
+        services.log.warn({ err }, "the job runner failed");
+      }
+      runner = null;
+      await sleep(RESTART_DELAY);
+    }
+  }
+
+  const supervision = superviseRunner();
+  return {
+    stop() {
+      isStopping = true;
+      requestStop();
+      return supervision;
+    },
+  };
 }
