@@ -18,6 +18,10 @@ if (faults) {
 const log = createLog(settings.LOG_LEVEL);
 const pool = createPool(settings.DATABASE_URL, { log, max: settings.DATABASE_POOL_SIZE });
 
+// graphile-worker leaves the rejection unhandled if the connection is lost while it records a job's
+// result. That job stays locked until releaseAbandonedJobs retries it, so the process can continue.
+process.on("unhandledRejection", (err) => log.error({ err }, "unhandled promise rejection"));
+
 try {
   await migrate(settings.DATABASE_URL, log);
   const server = await startServer({

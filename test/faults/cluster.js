@@ -66,6 +66,10 @@ export async function startCluster(userCount) {
     terminateDatabaseConnections: () => ctx.db.run`
       select pg_terminate_backend(pid) from pg_stat_activity
       where datname = current_database() and application_name = 'twonoons'`,
+    /** Skips the 3 minutes after which the every-minute job releases an abandoned lock. */
+    ageJobLocks: () => ctx.db.run`
+      update graphile_worker._private_jobs set locked_at = locked_at - interval '3 minutes'
+      where locked_at is not null`,
     async stopCluster() {
       for (const socket of clients.flatMap((client) => client.sockets)) socket.close();
       await Promise.all(servers.map((server) => server.stopProcess("SIGKILL")));

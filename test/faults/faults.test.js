@@ -16,8 +16,7 @@ import { startWorkload } from "./workload.js";
 const USER_COUNT = 8;
 const REVIEWS_PER_USER = 30;
 const PHASE_DURATION = 3 * SECOND;
-// A mail job that the killed server had locked is released after 3 minutes.
-const MAIL_TIMEOUT = 6 * MINUTE;
+const MAIL_TIMEOUT = 5 * MINUTE;
 
 const cluster = await startCluster(USER_COUNT);
 const {
@@ -194,6 +193,7 @@ test("every notification is dispatched", async () => {
 });
 
 test("the mail for every request arrives once SMTP is back", async () => {
+  await cluster.ageJobLocks();
   const countMailsTo = (user) =>
     cluster.inbox.filter(
       ({ to, subject }) => to.text === user.email && subject.endsWith("wants to meet"),

@@ -28,9 +28,6 @@ async function startRunner(services) {
     taskList: Object.fromEntries(Object.entries(TASKS).map(withContext)),
     crontab: "* * * * * sweep ?max=1&priority=-1",
     concurrency: 4,
-    // With these set, a failure to record a job's result stops the runner. Without them, it is an
-    // unhandled rejection that ends the process.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     noHandleSignals: true,
     logger: workerLog(services.log),
   });
