@@ -12,8 +12,8 @@ import DeleteAccountSheet from "../components/settings/DeleteAccountSheet";
 import BackButton from "../components/ui/BackButton";
 import { showMenu } from "../components/ui/dialogs";
 import HeaderBar from "../components/ui/HeaderBar";
-import IconButton from "../components/ui/IconButton";
-import { EllipsisIcon, LogOutIcon, TrashIcon } from "../components/ui/icons";
+import { LogOutIcon, TrashIcon } from "../components/ui/icons";
+import MenuButton from "../components/ui/MenuButton";
 import ProgressBar from "../components/ui/ProgressBar";
 import Row from "../components/ui/Row";
 import Screen from "../components/ui/Screen";
@@ -74,7 +74,7 @@ export default function OnboardingScreen() {
           <ProgressBar key={index} fraction={index <= stepIndex ? 1 : 0} />
         ))}
       </Row>
-      <IconButton icon={EllipsisIcon} label={t("common.more")} onPress={openAccountMenu} />
+      <MenuButton onPress={openAccountMenu} />
     </HeaderBar>
   );
 

@@ -5,7 +5,7 @@ import { findSchedule } from "./queries.js";
 import { readBusy, readSchedule } from "./schedule.js";
 import { offsetAt } from "./zones.js";
 
-// Serializing Dates dominates this route, and most hosts' slots share the same instants.
+// Serializing a Date is slow, and most hosts' slots share the same instants.
 const isoStrings = new LRUCache({
   max: 5000,
   memoMethod: (timestamp) => new Date(timestamp).toISOString(),

@@ -7,8 +7,7 @@ import { radius, space } from "../../theme/sizes";
 import { createSafetyMenuItems } from "../safety/safetyMenu";
 import Column from "../ui/Column";
 import { showMenu } from "../ui/dialogs";
-import IconButton from "../ui/IconButton";
-import { EllipsisIcon } from "../ui/icons";
+import MenuButton from "../ui/MenuButton";
 import ProgressBar from "../ui/ProgressBar";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
@@ -54,11 +53,10 @@ export default function CallHeader({ meeting }) {
         <Text variant="small" color="white">
           {getRemainingText()}
         </Text>
-        <IconButton
-          icon={EllipsisIcon}
+        <MenuButton
           variant="plain"
           color="white"
-          label={t("common.more")}
+
           onPress={openSafetyMenu}
         />
       </Row>

@@ -8,8 +8,8 @@ import { startReview } from "../reviews/startReview";
 import Avatar from "../ui/Avatar";
 import Button from "../ui/Button";
 import Column from "../ui/Column";
-import IconButton from "../ui/IconButton";
-import { EllipsisIcon, RepeatIcon, StarIcon, VideoIcon } from "../ui/icons";
+import { RepeatIcon, StarIcon, VideoIcon } from "../ui/icons";
+import MenuButton from "../ui/MenuButton";
 import PageIntro from "../ui/PageIntro";
 import Screen from "../ui/Screen";
 import ScrollContent from "../ui/ScrollContent";
@@ -32,7 +32,7 @@ export default function CallSummary({ meeting, endReason, onRejoin }) {
 
   const header = (
     <StackHeader title={formatMeetingTitle(meeting)}>
-      <IconButton icon={EllipsisIcon} label={t("common.more")} onPress={openMenu} />
+      <MenuButton onPress={openMenu} />
     </StackHeader>
   );
   const footer = (

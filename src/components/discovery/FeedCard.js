@@ -6,17 +6,13 @@ import { createThemedStyles } from "../../context/ThemeContext";
 import { useBreakpoints } from "../../hooks/useBreakpoints";
 import { radius, size, space } from "../../theme/sizes";
 import { matchSkills } from "../../utils/matching";
-import Rating from "../reviews/Rating";
-import SkillTags from "../skills/SkillTags";
 import Column from "../ui/Column";
 import { ArrowLeftRightIcon, HeartIcon } from "../ui/icons";
 import OverlayLabel from "../ui/OverlayLabel";
 import Photo from "../ui/Photo";
 import Row from "../ui/Row";
-import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
-import CountryAndTime from "./CountryAndTime";
-import NextFreeSlot from "./NextFreeSlot";
+import PersonSummary from "./PersonSummary";
 
 export default function FeedCard({ person, disabled }) {
   const { t } = useTranslation();
@@ -41,18 +37,7 @@ export default function FeedCard({ person, disabled }) {
         </Row>
       </View>
       <Column gap={isShort ? "xs" : "sm"} padding="md">
-        <Row>
-          <Column grow>
-            <Text variant="display" numberOfLines={1}>
-              {person.display_name}
-            </Text>
-            <CountryAndTime person={person} />
-          </Column>
-          <Rating subject={person} />
-        </Row>
-        <SkillTags person={person} kind="offers" small={isShort} />
-        <SkillTags person={person} kind="wants" small={isShort} />
-        <NextFreeSlot startAt={person.next_free_at} />
+        <PersonSummary person={person} nameVariant="display" smallTags={isShort} />
       </Column>
     </Touchable>
   );

@@ -9,8 +9,7 @@ import { toLocalDate } from "../../utils/dates";
 import { capitalizeText, joinWithDots } from "../../utils/text";
 import Column from "../ui/Column";
 import Gradient from "../ui/Gradient";
-import IconButton from "../ui/IconButton";
-import { EllipsisIcon } from "../ui/icons";
+import MenuButton from "../ui/MenuButton";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 import UserText from "../ui/UserText";
@@ -50,11 +49,10 @@ export default function NextMeetingCard({ meeting }) {
         <Text variant="label" color="white" grow>
           {getStatusText()}
         </Text>
-        <IconButton
-          icon={EllipsisIcon}
+        <MenuButton
           variant="plain"
           color="white"
-          label={t("common.more")}
+
           onPress={openMenu}
         />
       </Row>

@@ -5,8 +5,8 @@ import { useServerTime } from "../../hooks/useServerTime";
 import { startReview } from "../reviews/startReview";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
-import IconButton from "../ui/IconButton";
-import { EllipsisIcon, StarIcon } from "../ui/icons";
+import { StarIcon } from "../ui/icons";
+import MenuButton from "../ui/MenuButton";
 import Row from "../ui/Row";
 import BookingHeader from "./BookingHeader";
 import MeetingOutcome from "./MeetingOutcome";
@@ -19,9 +19,7 @@ export default function PastMeetingCard({ meeting }) {
   const now = useServerTime();
   const { openMenu, bookAgain } = useMeetingActions(meeting);
   const canReview = reviewObstacle(meeting, now) === null && meeting.partner_id !== null;
-  const menuButton = (
-    <IconButton icon={EllipsisIcon} variant="plain" label={t("common.more")} onPress={openMenu} />
-  );
+  const menuButton = <MenuButton variant="plain" onPress={openMenu} />;
 
   return (
     <Card role="article">

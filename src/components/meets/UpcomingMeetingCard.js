@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../hooks/useFormatters";
 import Card from "../ui/Card";
-import IconButton from "../ui/IconButton";
-import { EllipsisIcon } from "../ui/icons";
+import MenuButton from "../ui/MenuButton";
 import BookingHeader from "./BookingHeader";
 import MeetingButtons from "./MeetingButtons";
 import Quote from "./Quote";
@@ -20,10 +19,9 @@ export default function UpcomingMeetingCard({ meeting }) {
         booking={meeting}
         details={details}
         trailing={
-          <IconButton
-            icon={EllipsisIcon}
+          <MenuButton
             variant="plain"
-            label={t("common.more")}
+
             onPress={openMenu}
           />
         }

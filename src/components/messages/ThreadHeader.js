@@ -12,7 +12,8 @@ import Column from "../ui/Column";
 import { showMenu } from "../ui/dialogs";
 import HeaderBar from "../ui/HeaderBar";
 import IconButton from "../ui/IconButton";
-import { CalendarCheckIcon, EllipsisIcon, VideoIcon } from "../ui/icons";
+import { CalendarCheckIcon, VideoIcon } from "../ui/icons";
+import MenuButton from "../ui/MenuButton";
 import StackHeader from "../ui/StackHeader";
 import Text from "../ui/Text";
 
@@ -69,9 +70,7 @@ export default function ThreadHeader({ partnerId }) {
       </Column>
       {renderMeetingButton()}
       {partner.status !== "former" && (
-        <IconButton
-          icon={EllipsisIcon}
-          label={t("common.more")}
+        <MenuButton
           onPress={() => showMenu(name, createSafetyMenuItems({ personId: partnerId, name }))}
         />
       )}

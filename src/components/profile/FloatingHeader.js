@@ -1,16 +1,13 @@
-import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "../../context/ThemeContext";
 import { size, space } from "../../theme/sizes";
 import BackButton from "../ui/BackButton";
-import IconButton from "../ui/IconButton";
-import { EllipsisIcon } from "../ui/icons";
+import MenuButton from "../ui/MenuButton";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 
 /** The back and menu buttons over a cover photo. With `isSolid`, it becomes a bar with `title`. */
 export default function FloatingHeader({ title, isSolid, onOpenMenu }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const variant = isSolid ? "default" : "overlay";
@@ -27,10 +24,9 @@ export default function FloatingHeader({ title, isSolid, onOpenMenu }) {
         {isSolid ? title : null}
       </Text>
       {onOpenMenu && (
-        <IconButton
-          icon={EllipsisIcon}
+        <MenuButton
           variant={variant}
-          label={t("common.more")}
+
           onPress={onOpenMenu}
         />
       )}
