@@ -11,10 +11,13 @@ export function createClusterLink({ settings, log }, { onSessionEnded, onListeni
 
   async function connect() {
     const client = await listener.connect();
-    client.once("error", (error) => {
+    function handleError(error) {
       onLost();
       client.release(error);
-    });
+    }
+    client.once("error", handleError);
+    // The adapter releases the client at shutdown, and a second release would throw.
+    listener.once("release", () => client.off("error", handleError));
     client.on("notification", ({ channel, payload }) => {
       if (channel === "session_ended") onSessionEnded(JSON.parse(payload).session_id);
     });
